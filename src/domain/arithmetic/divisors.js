@@ -1,0 +1,22 @@
+/** Returns the pairs `[divisor, n / divisor]` with `divisor` ≤ √n, by ascending `divisor`. */
+export function listDivisorPairs(n) {
+  const pairs = [];
+  for (let divisor = 1; divisor * divisor <= n; divisor += 1) {
+    if (n % divisor === 0) pairs.push([divisor, n / divisor]);
+  }
+  return pairs;
+}
+
+/** Returns the divisors of `n` in ascending order. */
+export function listDivisors(n) {
+  const pairs = listDivisorPairs(n);
+  const lowerDivisors = pairs.map(([lower]) => lower);
+  const upperDivisors = pairs.filter(([lower, upper]) => lower !== upper).map(([, upper]) => upper);
+  return [...lowerDivisors, ...upperDivisors.reverse()];
+}
+
+/** Returns the Euclidean division of `dividend` by `divisor`. */
+export function divideWithRemainder(dividend, divisor) {
+  const remainder = dividend % divisor;
+  return { dividend, divisor, quotient: (dividend - remainder) / divisor, remainder };
+}
