@@ -1,0 +1,38 @@
+import { useRouter } from "expo-router";
+import { Component } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorNotice } from "./ErrorNotice";
+
+function CrashNotice({ onReset }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  function handleGoHome() {
+    router.dismissTo("/");
+    onReset();
+  }
+
+  return (
+    <ErrorNotice title={t("crash.title")} message={t("crash.message")} onGoHome={handleGoHome} />
+  );
+}
+
+/** Catches a render error in one screen. The store and its unsaved changes stay mounted. */
+export class ScreenErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashNotice onReset={() => this.setState({ hasError: false })} />;
+  }
+}
+
+/** The `screenLayout` of every navigator. */
+export function renderWithErrorBoundary({ children }) {
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+}
