@@ -1,0 +1,58 @@
+import Svg, { G, Path, Rect, Text } from "react-native-svg";
+
+import { fonts, palettes } from "../../helpers/theme";
+
+const WIDTH = 220;
+const HEIGHT = 160;
+const TILE_SIZE = 48;
+const TILES = [
+  { number: 8, x: 12, y: 16, tone: "purple" },
+  { number: 24, x: 86, y: 16, tone: "yellow" },
+  { number: 12, x: 160, y: 16, tone: "purple" },
+  { number: 36, x: 160, y: 93, tone: "yellow" },
+  { number: 18, x: 86, y: 93, tone: "purple" },
+  { number: 9, x: 12, y: 93, tone: "yellow" },
+];
+const ARROW_TRANSFORMS = [
+  "translate(73 41)",
+  "translate(147 41)",
+  "translate(184 80) rotate(90)",
+  "translate(147 118) rotate(180)",
+  "translate(73 118) rotate(180)",
+];
+
+/** A chain of six moves, in a 220 × 160 box multiplied by `scale`. */
+export function JuniperIllustration({ scale = 1, arrowColor = palettes.purple.text }) {
+  return (
+    <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      {TILES.map(({ number, x, y, tone }) => (
+        <G key={number} transform={`translate(${x} ${y})`}>
+          <Rect y={3} width={TILE_SIZE} height={TILE_SIZE} rx={13} fill={palettes[tone].shade} />
+          <Rect width={TILE_SIZE} height={TILE_SIZE} rx={13} fill={palettes[tone].fill} />
+          <Text
+            x={TILE_SIZE / 2}
+            y={32}
+            textAnchor="middle"
+            fontFamily={fonts.extraBold}
+            fontSize={22}
+            fill={palettes[tone].onFill}
+          >
+            {String(number)}
+          </Text>
+        </G>
+      ))}
+      {ARROW_TRANSFORMS.map((transform) => (
+        <Path
+          key={transform}
+          d="M-7 0H7M2 -5L7 0L2 5"
+          transform={transform}
+          fill="none"
+          stroke={arrowColor}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,43 @@
+export const GRID_SIZES = [20, 40, 60, 100];
+
+/** Length of the longest chain of each grid size (OEIS A337125). Each has an even opening. */
+export const MAX_CHAIN_LENGTHS = { 20: 17, 40: 32, 60: 49, 100: 77 };
+
+export const MODES = ["solo", "duo"];
+
+/** Who plays as player 2 in a duo game. */
+export const OPPONENTS = ["human", "beginner", "expert"];
+
+export function createSettingsKey({ mode, gridSize }) {
+  return `${mode}-${gridSize}`;
+}
+
+export function listGridNumbers(gridSize) {
+  return Array.from({ length: gridSize }, (_, index) => index + 1);
+}
+
+export function isDivisorOrMultiple(a, b) {
+  return a % b === 0 || b % a === 0;
+}
+
+/**
+ * Checks `number` as the next move after the chain `usedNumbers`.
+ * Returns "legal", "outOfRange", "alreadyUsed", "oddOpening" or "notDivisorOrMultiple".
+ */
+export function checkMove(gridSize, usedNumbers, number) {
+  if (number < 1 || number > gridSize) return "outOfRange";
+  if (usedNumbers.includes(number)) return "alreadyUsed";
+  if (usedNumbers.length === 0) return number % 2 === 0 ? "legal" : "oddOpening";
+  return isDivisorOrMultiple(number, usedNumbers.at(-1)) ? "legal" : "notDivisorOrMultiple";
+}
+
+export function listLegalMoves(gridSize, usedNumbers) {
+  return listGridNumbers(gridSize).filter(
+    (number) => checkMove(gridSize, usedNumbers, number) === "legal",
+  );
+}
+
+/** Returns the player, 1 or 2, who makes the move at `moveIndex`. A solo game has only player 1. */
+export function getPlayer(mode, moveIndex) {
+  return mode === "duo" ? (moveIndex % 2) + 1 : 1;
+}
