@@ -60,7 +60,7 @@ export function NumberField({
           editable={isEditable}
           keyboardType="number-pad"
           showSoftInputOnFocus={!isWide}
-          returnKeyType="done"
+          returnKeyType={isWide ? undefined : "done"}
           autoComplete="off"
           autoCorrect={false}
           allowFontScaling={false}

@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { ACTIVITY_STEP_COUNTS } from "../domain/records/activityProgress";
-import { pupilReset } from "./pupilActions";
+import { pupilReset } from "./pupilSlice";
 
 export const activityProgressSlice = createSlice({
   name: "activityProgress",

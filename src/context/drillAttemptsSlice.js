@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { appendToHistory, listBestDrillAttempts } from "../domain/records/history";
-import { pupilReset } from "./pupilActions";
+import { pupilReset } from "./pupilSlice";
 
 export const drillAttemptsSlice = createSlice({
   name: "drillAttempts",

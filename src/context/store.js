@@ -8,6 +8,7 @@ import { COLLECTION_NAMES } from "./persistence/collections";
 import { createPersistence } from "./persistence/createPersistence";
 import { hasBackup, readCollection } from "./persistence/readCollection";
 import { pupilResultsSlice } from "./pupilResultsSlice";
+import { pupilSlice } from "./pupilSlice";
 import { quizSessionsSlice } from "./quizSessionsSlice";
 import { settingsSlice } from "./settingsSlice";
 import { storageStatusSlice } from "./storageStatusSlice";
@@ -18,6 +19,7 @@ const reducer = combineSlices(
   gameScoresSlice,
   juniperGameSlice,
   pupilResultsSlice,
+  pupilSlice,
   quizSessionsSlice,
   settingsSlice,
   storageStatusSlice,

@@ -32,7 +32,7 @@ export class ScreenErrorBoundary extends Component {
   }
 }
 
-/** The `screenLayout` of every navigator. */
+/** The default `screenLayout` of the navigators. */
 export function renderWithErrorBoundary({ children }) {
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }

@@ -4,7 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { colors } from "../../helpers/theme";
 import { renderWithErrorBoundary } from "./ScreenErrorBoundary";
 
-export function StackNavigator() {
+export function StackNavigator({ screenLayout = renderWithErrorBoundary }) {
   const screenOptions = {
     headerShown: false,
     contentStyle: { backgroundColor: colors.background },
@@ -12,5 +12,5 @@ export function StackNavigator() {
     // From iOS 26 the back gesture starts anywhere by default, which conflicts with dragging on grids.
     fullScreenGestureEnabled: false,
   };
-  return <Stack screenOptions={screenOptions} screenLayout={renderWithErrorBoundary} />;
+  return <Stack screenOptions={screenOptions} screenLayout={screenLayout} />;
 }

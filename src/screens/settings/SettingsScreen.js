@@ -14,7 +14,7 @@ import { DataAction } from "../../components/settings/DataAction";
 import { SettingCard } from "../../components/settings/SettingCard";
 import { SwitchRow } from "../../components/SwitchRow";
 import { bestScoresCleared } from "../../context/gameScoresSlice";
-import { pupilReset } from "../../context/pupilActions";
+import { pupilReset } from "../../context/pupilSlice";
 import {
   languageChanged,
   selectIsSoundEnabled,

@@ -1,3 +1,3 @@
-export { StackNavigator as default } from "../../../components/shell/StackNavigator";
+export { ActivitiesNavigator as default } from "../../../components/shell/ActivitiesNavigator";
 
 export const unstable_settings = { anchor: "index" };
