@@ -13,6 +13,17 @@ import { Confetti } from "./Confetti";
 import { CountingScore } from "./CountingScore";
 import { Stars } from "./Stars";
 
+const SIZES = {
+  wide: { star: 96, score: 84 },
+  compact: { star: 60, score: 60 },
+  short: { star: 40, score: 44 },
+};
+
+function getSizes({ isWide, isShort }) {
+  if (isWide) return SIZES.wide;
+  return isShort ? SIZES.short : SIZES.compact;
+}
+
 /**
  * The result of a finished game or drill. `previousBestScore` is the best score before this round,
  * and `seed` is the class code; each is `null` if there is none. `maxScore` and `caption` are optional.
@@ -26,7 +37,8 @@ export function ScorePanel({
   seed = null,
 }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const layout = useLayout();
+  const sizes = getSizes(layout);
   const isNewBest = isNewBestScore(score, previousBestScore);
   const suffix = maxScore === undefined ? "" : ` / ${maxScore}`;
   const bestLabel = isNewBest
@@ -35,12 +47,12 @@ export function ScorePanel({
   useAnnouncement(`${t("score.label")} ${score}${suffix}. ${bestLabel}`);
 
   return (
-    <HeroPanel style={styles.panel}>
+    <HeroPanel style={[styles.panel, layout.isShort && styles.shortPanel]}>
       {isNewBest && <Confetti />}
-      <Stars starCount={starCount} size={isWide ? 96 : 60} />
-      <CountingScore score={score} suffix={suffix} size={isWide ? 84 : 60} />
+      <Stars starCount={starCount} size={sizes.star} />
+      <CountingScore score={score} suffix={suffix} size={sizes.score} />
       {caption && (
-        <AppText color={colors.heroTextSecondary} align="center">
+        <AppText size={layout.isWide ? 19 : 15} color={colors.heroTextSecondary} align="center">
           {caption}
         </AppText>
       )}
@@ -56,5 +68,6 @@ export function ScorePanel({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  shortPanel: { padding: spacing.lg, gap: spacing.xs },
   chips: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
 });

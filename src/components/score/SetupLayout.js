@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MISSING_VALUE } from "../../helpers/format";
-import { colors, palettes, spacing } from "../../helpers/theme";
+import { colors, palettes, radii, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
@@ -12,23 +12,15 @@ import { Icon } from "../Icon";
 import { NumberTile } from "../NumberTile";
 import { SplitLayout } from "../SplitLayout";
 
-/**
- * The body of a game's set-up screen: `rules` (sentences) beside the settings (`children`).
- * `illustration` is shown on the HeroPanel of wide windows. `bestScore` is `null` if there is none,
- * and `undefined` if the chosen settings keep no best score.
- */
-export function SetupLayout({ illustration, rules, bestScore, tone, onStart, children }) {
+function RulesPanel({ illustration, rules }) {
   const { t } = useTranslation();
-  const { isWide, isLandscape } = useLayout();
+  const { isWide } = useLayout();
 
-  const startButton = (
-    <Button label={t("actions.start")} icon="play" tone={tone} onPress={onStart} />
-  );
-  const rulesPanel = (
-    <HeroPanel style={[styles.rulesPanel, isWide && styles.wideRulesPanel]}>
-      {isWide && (
-        <View aria-hidden style={styles.illustration}>
-          {illustration}
+  return (
+    <HeroPanel style={[styles.rulesPanel, isWide ? styles.widePanel : styles.compactPanel]}>
+      {isWide && illustration && (
+        <View aria-hidden style={styles.illustrationFrame}>
+          <View style={styles.illustration}>{illustration}</View>
         </View>
       )}
       <AppText variant="label" role="heading" color={colors.heroTextSecondary}>
@@ -36,43 +28,77 @@ export function SetupLayout({ illustration, rules, bestScore, tone, onStart, chi
       </AppText>
       {rules.map((rule, index) => (
         <View key={rule} style={styles.row}>
-          <NumberTile label={index + 1} tone="yellow" isFilled size={32} />
-          <AppText size={isWide ? 19 : 16} color={colors.heroText} style={styles.rowText}>
+          <NumberTile label={index + 1} tone="yellow" isFilled size={isWide ? 36 : 30} />
+          <AppText size={isWide ? 18 : 15} color={colors.heroText} style={styles.flexible}>
             {rule}
           </AppText>
         </View>
       ))}
     </HeroPanel>
   );
-  const settings = (
-    <>
-      {children}
-      {bestScore !== undefined && (
-        <Card tone="yellow" style={styles.row}>
-          <Icon name="trophy" size={28} color={palettes.yellow.text} />
-          <AppText weight="bold" color={palettes.yellow.text} style={styles.rowText}>
-            {t("setup.bestScore")}
-          </AppText>
-          <AppText variant="number" size={30} testID="best-score">
-            {bestScore ?? MISSING_VALUE}
-          </AppText>
-        </Card>
-      )}
-    </>
+}
+
+function BestScore({ score }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card tone="yellow" style={[styles.row, styles.bestScore]}>
+      <Icon name="trophy" size={24} color={palettes.yellow.text} />
+      <AppText weight="bold" size={16} color={palettes.yellow.text} style={styles.flexible}>
+        {t("setup.bestScore")}
+      </AppText>
+      <AppText variant="number" size={24} testID="best-score">
+        {score ?? MISSING_VALUE}
+      </AppText>
+    </Card>
   );
+}
+
+/**
+ * The body of a game's set-up screen: `rules` (sentences) beside the settings (`children`), above a
+ * fixed footer. `illustration` fits in 220 × 160, and is shown in wide windows. `bestScore` is `null`
+ * if there is none, and `undefined` if the chosen settings keep no best score.
+ */
+export function SetupLayout({ illustration, rules, bestScore, tone, onStart, children }) {
+  const { t } = useTranslation();
+  const { isWide, isLandscape } = useLayout();
+  const isRow = isWide || isLandscape;
 
   return (
     <>
-      <SplitLayout isSplit={isLandscape} start={rulesPanel} end={settings} />
-      {startButton}
+      <SplitLayout
+        isSplit={isLandscape}
+        start={<RulesPanel illustration={illustration} rules={rules} />}
+        end={children}
+      />
+      <View style={isRow ? styles.footerRow : styles.footerColumn}>
+        {bestScore !== undefined && (
+          <View style={isRow && styles.flexible}>
+            <BestScore score={bestScore} />
+          </View>
+        )}
+        <View style={isRow && styles.flexible}>
+          <Button label={t("actions.start")} icon="play" tone={tone} onPress={onStart} />
+        </View>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rulesPanel: { flexGrow: 1 },
-  wideRulesPanel: { padding: spacing.xxl, gap: spacing.lg },
-  illustration: { flexGrow: 1, minHeight: 200, alignItems: "center", justifyContent: "center" },
+  rulesPanel: { flexGrow: 1, justifyContent: "center" },
+  widePanel: { padding: 28 },
+  compactPanel: { padding: 20, gap: spacing.sm },
+  illustrationFrame: {
+    flexGrow: 1,
+    minHeight: 230,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  illustration: { transform: [{ scale: 1.4 }] },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  rowText: { flex: 1 },
+  flexible: { flex: 1 },
+  bestScore: { flexGrow: 1, paddingVertical: spacing.xs, borderRadius: radii.button },
+  footerRow: { flexDirection: "row", gap: 20 },
+  footerColumn: { gap: spacing.sm },
 });
