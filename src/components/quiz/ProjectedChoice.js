@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CHOICE_LETTERS } from "../../domain/quiz/questionBank";
+import { colors, palettes } from "../../helpers/theme";
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { Icon } from "../Icon";
+import { ChoiceBadge } from "./ChoiceBadge";
+
+const APPEARANCES = {
+  unrevealed: { textColor: colors.textPrimary },
+  correct: { textColor: palettes.green.text, cardTone: "green", badgeTone: "green" },
+  incorrect: { textColor: colors.textSecondary, badgeTone: "neutral" },
+};
+
+/** One choice of a ProjectedQuestion. `status` is a key of `APPEARANCES`; `children` end the row. */
+export function ProjectedChoice({ choiceIndex, text, status, metrics, children }) {
+  const { t } = useTranslation("quiz");
+  const { textColor, cardTone, badgeTone } = APPEARANCES[status];
+  const { badgeSize, choiceSize, choicePadding, isFixedSize } = metrics;
+  const isCorrect = status === "correct";
+  const letter = CHOICE_LETTERS[choiceIndex];
+
+  return (
+    <Card tone={cardTone} style={[styles.card, { padding: choicePadding }]}>
+      <View
+        accessible
+        aria-label={t(isCorrect ? "correctChoice" : "choice", { letter, text })}
+        style={[styles.content, { gap: badgeSize * 0.27 }]}
+      >
+        <ChoiceBadge choiceIndex={choiceIndex} size={badgeSize} tone={badgeTone} />
+        <AppText
+          variant="title"
+          weight="extraBold"
+          size={choiceSize}
+          color={textColor}
+          isFixedSize={isFixedSize}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+        {isCorrect && <Icon name="checkmark-circle" size={choiceSize * 1.2} color={textColor} />}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
+  content: { flex: 1, flexDirection: "row", alignItems: "center" },
+  text: { flex: 1 },
+});
