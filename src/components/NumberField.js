@@ -15,7 +15,8 @@ const MIN_FONT_SIZE = 15;
 /**
  * The app's number input; spread a field of `useNumberEntry` on it. In a wide window it opens no
  * system keyboard, so the screen must show a Keypad. `label` is the accessible name, and is shown
- * unless `shortLabel` replaces it. `errorMessage` replaces the range message.
+ * unless `shortLabel` replaces it. `errorMessage` replaces the range message, and
+ * `hasErrorMessage={false}` omits it, for fields that share one message.
  */
 export function NumberField({
   label,
@@ -27,6 +28,7 @@ export function NumberField({
   isActive,
   isEditable = true,
   errorMessage,
+  hasErrorMessage = true,
   onChangeText,
   onFocus,
   onSubmit,
@@ -72,7 +74,7 @@ export function NumberField({
           style={[styles.input, { fontSize }]}
         />
       </Pressable>
-      {isInvalid && (
+      {isInvalid && hasErrorMessage && (
         <FieldError message={errorMessage ?? t("numberField.rangeError", { min, max })} />
       )}
     </View>

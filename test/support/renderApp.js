@@ -5,6 +5,7 @@ import { AppState, BackHandler, Dimensions } from "react-native";
 
 import { ServicesContext } from "../../src/context/ServicesContext";
 import { createMemoryStorage } from "../fakes/createMemoryStorage";
+import { findUnlabelledControls } from "./findUnlabelledControls";
 
 export const TABLET = { width: 1180, height: 820 };
 export const PHONE = { width: 390, height: 844 };
@@ -58,6 +59,7 @@ export async function renderApp(url, options = {}) {
 
   renderRouter("./src/app", { initialUrl: url, wrapper: Wrapper });
   await advanceTime(0);
+  expect(findUnlabelledControls()).toEqual([]);
   return services;
 }
 
@@ -67,10 +69,14 @@ export async function relaunchApp(url, options) {
   return renderApp(url, options);
 }
 
-/** Presses the control whose accessible name is `label`, then runs the writes that it starts. */
+/**
+ * Presses the control whose accessible name is `label`, then runs the writes that it starts.
+ * Like `renderApp`, it checks that every control on the resulting screen has a role and a label.
+ */
 export async function press(label, container = screen) {
   fireEvent.press(container.getByLabelText(label));
   await advanceTime(0);
+  expect(findUnlabelledControls()).toEqual([]);
 }
 
 export function pressInDialog(label) {
