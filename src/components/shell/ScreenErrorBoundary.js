@@ -1,15 +1,15 @@
-import { useRouter } from "expo-router";
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useGoHome } from "../../hooks/useGoHome";
 import { ErrorNotice } from "./ErrorNotice";
 
 function CrashNotice({ onReset }) {
   const { t } = useTranslation();
-  const router = useRouter();
+  const goHome = useGoHome();
 
   function handleGoHome() {
-    router.dismissTo("/");
+    goHome();
     onReset();
   }
 
