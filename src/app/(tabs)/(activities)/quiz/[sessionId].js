@@ -1,0 +1,1 @@
+export { ClassReportScreen as default } from "../../../../screens/quiz/ClassReportScreen";

@@ -1,0 +1,20 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../Button";
+
+/** Opens the projected correction, at `questionIndex` if given. */
+export function ProjectButton({ sessionId, questionIndex }) {
+  const { t } = useTranslation("report");
+  const router = useRouter();
+  const isWholeQuiz = questionIndex === undefined;
+  const query = isWholeQuiz ? "" : `?question=${questionIndex + 1}`;
+
+  return (
+    <Button
+      label={t(isWholeQuiz ? "actions.project" : "actions.projectQuestion")}
+      icon="easel-outline"
+      onPress={() => router.navigate(`/correction/${sessionId}${query}`)}
+    />
+  );
+}
