@@ -1,0 +1,1 @@
+export { SieveScreen as default } from "../../../screens/activities/SieveScreen";

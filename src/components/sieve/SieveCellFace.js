@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, getPrimeTone, palettes, radii } from "../../helpers/theme";
+import { AppText } from "../AppText";
+
+function getFaceColors(status, prime) {
+  const palette = palettes[getPrimeTone(prime)];
+  switch (status) {
+    case "unmarked":
+      return { background: colors.surface, border: colors.border, text: colors.textPrimary };
+    case "highlighted":
+      return { background: colors.surface, border: palette.shade, text: colors.textPrimary };
+    case "crossed":
+      return { background: palette.tint, border: palette.border, text: palette.text };
+    case "prime":
+      return { background: palette.fill, border: palette.shade, text: palette.onFill };
+    case "error":
+      return {
+        background: palettes.red.fill,
+        border: palettes.red.shade,
+        text: palettes.red.onFill,
+      };
+  }
+}
+
+/** The drawing of a cell. `status` is that of the cell, or "error". */
+export function SieveCellFace({ number, status, prime, fontSize, isCompact }) {
+  const { background, border, text } = getFaceColors(status, prime);
+  const borderWidth = (isCompact ? 1 : 2) + (status === "highlighted" ? 1.5 : 0);
+  const faceStyle = {
+    backgroundColor: background,
+    borderColor: border,
+    borderWidth,
+    borderBottomWidth: borderWidth + 1,
+    borderRadius: isCompact ? 8 : radii.cell,
+    margin: isCompact ? 1 : 3,
+  };
+
+  return (
+    <View style={[styles.face, faceStyle]}>
+      {status === "crossed" && (
+        <View
+          style={[
+            styles.strike,
+            {
+              width: fontSize * 1.9,
+              height: fontSize / 7,
+              backgroundColor: palettes[getPrimeTone(prime)].fill,
+            },
+          ]}
+        />
+      )}
+      <AppText variant="number" size={fontSize} color={text} isFixedSize>
+        {number}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flex: 1, alignItems: "center", justifyContent: "center" },
+  strike: {
+    position: "absolute",
+    borderRadius: 2,
+    opacity: 0.7,
+    transform: [{ rotate: "-32deg" }],
+  },
+});

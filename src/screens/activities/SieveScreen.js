@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RestartButton } from "../../components/RestartButton";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SieveGrid } from "../../components/sieve/SieveGrid";
+import { SievePanel } from "../../components/sieve/SievePanel";
+import { SieveSizePicker } from "../../components/sieve/SieveSizePicker";
+import { isSieveInProgress } from "../../domain/sieve/sieve";
+import { spacing } from "../../helpers/theme";
+import { useLayout } from "../../hooks/useLayout";
+import { useSieve } from "../../hooks/useSieve";
+import { useSieveLayout } from "../../hooks/useSieveLayout";
+
+export function SieveScreen() {
+  const { t } = useTranslation("sieve");
+  const { height, isWide, isLandscape } = useLayout();
+  const { sieve, tapCell, dragOverCells, crossRemainingCells, changeSize, restartActivity } =
+    useSieve();
+  const gridLayout = useSieveLayout(sieve.maxNumber);
+  const isSizePickerInHeader = isWide || isLandscape;
+  // A fixed height keeps the cells still while the panel below them changes.
+  const portraitGridStyle = { height: height * (isWide ? 0.52 : 0.4) };
+
+  const sizePicker = (
+    <SieveSizePicker
+      size={sieve.maxNumber}
+      isInProgress={isSieveInProgress(sieve)}
+      onChange={changeSize}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("title")}>
+        {isSizePickerInHeader && sizePicker}
+        <RestartButton onRestart={restartActivity} />
+      </ScreenHeader>
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <View style={isLandscape ? styles.flexiblePane : portraitGridStyle}>
+          <SieveGrid sieve={sieve} layout={gridLayout} onTap={tapCell} onDrag={dragOverCells} />
+        </View>
+        <SievePanel
+          sieve={sieve}
+          isGridScrollable={gridLayout.isScrollable}
+          onCrossRemaining={crossRemainingCells}
+          style={isLandscape ? styles.sidePane : styles.flexiblePane}
+        >
+          {!isSizePickerInHeader && sizePicker}
+        </SievePanel>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.sm },
+  landscapeBody: { flexDirection: "row", gap: spacing.lg },
+  flexiblePane: { flex: 1 },
+  sidePane: { width: "44%", maxWidth: 340 },
+});
