@@ -1,3 +1,4 @@
+import { getQuestion } from "../quiz/questionBank";
 import { isArrayOf, isCount, isString, isTimestamp } from "./fieldChecks";
 
 export const TOPICS = ["vocabulary", "divisors", "rules"];
@@ -10,7 +11,7 @@ export function isQuizSession(record) {
     isString(record.classLabel) &&
     isTimestamp(record.createdAt) &&
     isArrayOf(record.topics, (topic) => TOPICS.includes(topic)) &&
-    isArrayOf(record.questionIds, isString) &&
+    isArrayOf(record.questionIds, (id) => getQuestion(id) !== undefined) &&
     STATUSES.includes(record.status) &&
     isCount(record.currentQuestionIndex) &&
     record.currentQuestionIndex < record.questionIds.length &&

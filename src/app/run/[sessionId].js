@@ -1,0 +1,1 @@
+export { QuizRunScreen as default } from "../../screens/quiz/QuizRunScreen";

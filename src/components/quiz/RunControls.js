@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../helpers/theme";
+import { useLayout } from "../../hooks/useLayout";
+import { Button } from "../Button";
+import { ConfirmDialog } from "../ConfirmDialog";
+
+/** Previous, Finish now and Next. On the last question, Next becomes the way to the answer key. */
+export function RunControls({ session, onShowQuestion, onFinish }) {
+  const { t } = useTranslation("quiz");
+  const { isWide, isShort } = useLayout();
+  const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
+  const { questionIds, currentQuestionIndex, shownQuestionCount } = session;
+  const isLastQuestion = currentQuestionIndex === questionIds.length - 1;
+  const isSingleRow = isWide || isShort;
+
+  const finishButton = (
+    <Button
+      label={t("finish.action")}
+      icon="flag-outline"
+      disabled={isLastQuestion}
+      style={styles.finishButton}
+      onPress={() => setIsConfirmingFinish(true)}
+    />
+  );
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.row}>
+        <Button
+          label={t("run.previous")}
+          icon={isSingleRow ? undefined : "arrow-back"}
+          isIconOnly={!isSingleRow}
+          disabled={currentQuestionIndex === 0}
+          onPress={() => onShowQuestion(currentQuestionIndex - 1)}
+        />
+        {isSingleRow && finishButton}
+        <Button
+          label={t(isLastQuestion ? "run.showAnswerKey" : "run.next")}
+          icon={isLastQuestion ? "key" : "arrow-forward"}
+          tone={isLastQuestion ? "yellow" : "green"}
+          style={isSingleRow ? styles.trailingButton : styles.flexibleButton}
+          onPress={isLastQuestion ? onFinish : () => onShowQuestion(currentQuestionIndex + 1)}
+        />
+      </View>
+      {!isSingleRow && finishButton}
+      {isConfirmingFinish && (
+        <ConfirmDialog
+          title={t("finish.title")}
+          message={t("finish.message", { count: shownQuestionCount })}
+          cancelLabel={t("common:actions.continue")}
+          confirmLabel={t("finish.confirm")}
+          tone="green"
+          onConfirm={onFinish}
+          onCancel={() => setIsConfirmingFinish(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm },
+  row: { flexDirection: "row", gap: spacing.md },
+  finishButton: { flexShrink: 1 },
+  trailingButton: { minWidth: 260, marginLeft: "auto" },
+  flexibleButton: { flex: 1 },
+});
