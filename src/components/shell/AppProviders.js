@@ -19,6 +19,9 @@ import { spacing } from "../../helpers/theme";
 import { StorageMonitor } from "./StorageMonitor";
 import { Toast } from "./Toast";
 
+// The toast library always mounts a bottom container, whose safe-area padding intercepts touches.
+const OFF_SCREEN_OFFSET = -1000;
+
 function LanguageProvider({ children }) {
   const language = useSelector(selectLanguage);
   return <I18nextProvider i18n={createI18n(language)}>{children}</I18nextProvider>;
@@ -53,6 +56,7 @@ export function AppProviders({ children }) {
             placement="top"
             duration={3000}
             offsetTop={toastOffset}
+            offsetBottom={OFF_SCREEN_OFFSET}
             renderToast={({ message, type }) => <Toast message={message} type={type} />}
           >
             <StatusBar style="dark" />
