@@ -7,7 +7,8 @@ function indexByLabel(results) {
 
 /**
  * Returns the `rows` that can change the stored results: a row with no answers is dropped when its
- * pupil is stored. The nth row of a label belongs to the stored "label (n)", if there is one.
+ * pupil is stored. Each gains `matchedLabel`, the label that it would overwrite: for the nth row of
+ * a label, that is the stored "label (n)", if there is one.
  */
 function listEffectiveRows(storedByLabel, rows) {
   const occurrenceCounts = new Map();
@@ -18,9 +19,9 @@ function listEffectiveRows(storedByLabel, rows) {
       occurrenceCounts.set(key, occurrenceNumber);
       const pupilLabel = formatNumberedLabel(row.pupilLabel, occurrenceNumber);
       const isStored = occurrenceNumber > 1 && storedByLabel.has(getLabelKey(pupilLabel));
-      return isStored ? { ...row, pupilLabel } : row;
+      return { ...row, matchedLabel: isStored ? pupilLabel : row.pupilLabel };
     })
-    .filter((row) => !isAbsent(row) || !storedByLabel.has(getLabelKey(row.pupilLabel)));
+    .filter((row) => !isAbsent(row) || !storedByLabel.has(getLabelKey(row.matchedLabel)));
 }
 
 /**
@@ -31,7 +32,7 @@ export function findDuplicates(storedResults, rows) {
   const storedByLabel = indexByLabel(storedResults);
   const usedKeys = new Set(storedByLabel.keys());
   const duplicatesByLabel = new Map();
-  for (const { pupilLabel } of listEffectiveRows(storedByLabel, rows)) {
+  for (const { matchedLabel: pupilLabel } of listEffectiveRows(storedByLabel, rows)) {
     const key = getLabelKey(pupilLabel);
     if (usedKeys.has(key)) {
       const hasCorrections = storedByLabel.get(key)?.correctedQuestionIndexes?.length > 0;
@@ -75,7 +76,7 @@ export function mergeResults(
   const importedRows =
     duplicateStrategy === "keepBoth"
       ? numberDuplicateRows(resultsByLabel, effectiveRows)
-      : effectiveRows;
+      : effectiveRows.map(({ matchedLabel, answers }) => ({ pupilLabel: matchedLabel, answers }));
 
   const resultsById = new Map(storedResults.map((result) => [result.id, result]));
   const importedIds = new Set();

@@ -1,7 +1,7 @@
 import { ResultsFileError } from "./ResultsFileError";
 import { parseAnswerCell } from "./answerCells";
 import { readHeaderlessTable } from "./layouts/headerlessTable";
-import { readPlainTable } from "./layouts/plainTable";
+import { readPlainTable, refuseUnnamedHeader } from "./layouts/plainTable";
 import { readPlickers } from "./layouts/plickers";
 import { readQcmCam1 } from "./layouts/qcmCam1";
 import { readQcmCam2 } from "./layouts/qcmCam2";
@@ -17,6 +17,7 @@ const LAYOUT_READERS = [
   readQcmCam1,
   readQcmCam2,
   readPlainTable,
+  refuseUnnamedHeader,
   readHeaderlessTable,
 ];
 

@@ -1,9 +1,21 @@
 import Papa from "papaparse";
 
 const DELIMITERS = ["\t", ";", ","];
+// Control characters other than tab and line feed, and the zero-width space.
+const INVISIBLE_CHARACTERS = /(?![\t\n])\p{Cc}|\u200B/gu;
+// Unicode normalisation is quadratic in a run of combining marks.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
+
+function normalizeText(text) {
+  return text
+    .replace(/\r\n?/g, "\n")
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(EXCESS_COMBINING_MARKS, "$1")
+    .normalize("NFC");
+}
 
 function normalizeCell(cell) {
-  return cell.length > 1 ? cell.replace(/\s+/g, " ").trim() : cell.trim();
+  return cell.replace(/\s+/g, " ").trim();
 }
 
 function readTable(text, delimiter) {
@@ -29,7 +41,7 @@ function readTable(text, delimiter) {
  * `rows` omits empty rows; each is `{ rowNumber, cells }`, numbered as in a spreadsheet.
  */
 export function readTables(text) {
-  const normalizedText = text.normalize("NFC").replace(/\r\n?/g, "\n");
+  const normalizedText = normalizeText(text);
   return DELIMITERS.map((delimiter) => ({
     delimiter,
     occurrenceCount: normalizedText.split(delimiter).length - 1,

@@ -10,11 +10,17 @@ function countPrefixedTitles(cells) {
   return cells.filter((cell) => PREFIXED_QUESTION_TITLE.test(cell)).length;
 }
 
+/** Returns the label columns of a header. A first column without a title can hold the labels. */
+function findHeaderLabelColumns(cells) {
+  const labelColumns = findLabelColumns(cells.map(normalizeTitle));
+  const hasUntitledLabelColumn = cells[0] === "" && PREFIXED_QUESTION_TITLE.test(cells[1]);
+  return labelColumns.length === 0 && hasUntitledLabelColumn ? [0] : labelColumns;
+}
+
 function isHeader(cells) {
-  const prefixedTitleCount = countPrefixedTitles(cells);
-  if (prefixedTitleCount > 1) return true;
-  const hasFirstQuestion = prefixedTitleCount === 1 || cells.some((cell) => /^0?1\.?$/.test(cell));
-  return hasFirstQuestion && findLabelColumns(cells.map(normalizeTitle)).length > 0;
+  const hasQuestions =
+    countPrefixedTitles(cells) > 0 || cells.some((cell) => /^0?1\.?$/.test(cell));
+  return hasQuestions && findHeaderLabelColumns(cells).length > 0;
 }
 
 /** Returns `{ header, titles, bodyRows, columns }` for a header of numbered questions, or `null`. */
@@ -22,19 +28,14 @@ export function findQuestionTable(rows) {
   const table = splitAtHeader(rows, isHeader);
   if (!table) return null;
 
-  const { header, titles } = table;
+  const { cells } = table.header;
   const titlePattern =
-    countPrefixedTitles(header.cells) > 0 ? PREFIXED_QUESTION_TITLE : BARE_QUESTION_TITLE;
-  const questionColumns = mapNumberedColumns(header, titlePattern);
-  const labelColumns = findLabelColumns(titles);
-  if (labelColumns.length === 0) {
-    const hasUntitledFirstColumn = header.cells[0] === "" && questionColumns.has(1);
-    if (!hasUntitledFirstColumn) {
-      throw new ResultsFileError("missingNameColumn", { rowNumber: header.rowNumber });
-    }
-    labelColumns.push(0);
-  }
-  return { ...table, columns: { questionColumns, labelColumns } };
+    countPrefixedTitles(cells) > 0 ? PREFIXED_QUESTION_TITLE : BARE_QUESTION_TITLE;
+  const columns = {
+    questionColumns: mapNumberedColumns(table.header, titlePattern),
+    labelColumns: findHeaderLabelColumns(cells),
+  };
+  return { ...table, columns };
 }
 
 /** Refuses a row that has a letter after the last question and extends beyond the header. */
@@ -58,4 +59,11 @@ export function readQuestionTable({ header, bodyRows, columns }, isKeyRow) {
 export function readPlainTable(rows) {
   const table = findQuestionTable(rows);
   return table && readQuestionTable(table);
+}
+
+/** Refuses a header without a name column, which would otherwise pass for a title row. */
+export function refuseUnnamedHeader(rows) {
+  const header = rows.find(({ cells }) => countPrefixedTitles(cells) > 1);
+  if (header) throw new ResultsFileError("missingNameColumn", { rowNumber: header.rowNumber });
+  return null;
 }

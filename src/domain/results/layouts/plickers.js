@@ -32,10 +32,10 @@ export function readPlickers(rows) {
   const questionColumns = mapOrderedColumns(listColumnRange(firstQuestionColumn, columnCount));
   const labelColumns = findLabelColumns(titles.slice(0, firstQuestionColumn));
 
-  const hasCardNumber = ({ cells }) => /^\d+$/.test(cells[cardColumn]);
-  const hasLetters = ({ cells }) => cells.slice(firstQuestionColumn).some(isChoiceCell);
+  const hasCardNumber = ({ cells }) => Number(cells[cardColumn]?.replace(",", ".")) > 0;
+  const hasAnswers = ({ cells }) => cells.slice(firstQuestionColumn).some(isChoiceCell);
   // The other rows hold set names, links and percentages.
-  const answerRows = bodyRows.filter((row) => hasCardNumber(row) || hasLetters(row));
+  const answerRows = bodyRows.filter((row) => hasCardNumber(row) || hasAnswers(row));
   // An unnumbered row with a label is a pupil added in a spreadsheet, unless it is the first row.
   const isKeyRow = (row, rowIndex) =>
     !hasCardNumber(row) && (rowIndex === 0 || !labelColumns.some((column) => row.cells[column]));

@@ -50,10 +50,12 @@ function removeSurplusColumns(pupilRows, columnIndexes, surplusCount) {
 
 /** Returns the `questionColumns` of the pupil rows, given those of the header. */
 function mapPupilColumns(pupilRows, questionColumns, scoreColumn) {
-  const surplusCount = countSurplusCells(pupilRows, scoreColumn);
+  const [firstColumn] = questionColumns.keys();
+  // A row added in a spreadsheet for an absent pupil has no score, and fits any alignment.
+  const filledRows = pupilRows.filter(({ cells }) => cells.findLastIndex(Boolean) >= firstColumn);
+  const surplusCount = countSurplusCells(filledRows, scoreColumn);
   if (surplusCount === 0) return questionColumns;
 
-  const [firstColumn] = questionColumns.keys();
   const isExportOrder = [...questionColumns].every(
     ([columnIndex, questionIndex]) =>
       columnIndex === scoreColumn - questionColumns.size + questionIndex,
@@ -61,7 +63,7 @@ function mapPupilColumns(pupilRows, questionColumns, scoreColumn) {
   if (!isExportOrder) throw new ResultsFileError("ambiguousColumns", { surplusCount });
 
   const columnIndexes = listColumnRange(firstColumn, scoreColumn + surplusCount);
-  return mapOrderedColumns(removeSurplusColumns(pupilRows, columnIndexes, surplusCount));
+  return mapOrderedColumns(removeSurplusColumns(filledRows, columnIndexes, surplusCount));
 }
 
 export function readQcmCam1(rows) {
@@ -76,7 +78,8 @@ export function readQcmCam1(rows) {
   const isScoreLast = [...columns.questionColumns.keys()].every((column) => column < scoreColumn);
   if (!isScoreLast || (bodyRows.length > 1 && !bodyRows.some(hasScore))) return null;
 
-  const isKeyRow = (row) => !row.cells[columns.cardColumn] && !hasScore(row);
+  const isKeyRow = (row, rowIndex) =>
+    rowIndex === 0 && !row.cells[columns.cardColumn] && !hasScore(row);
   const { keyRow, pupilRows } = classifyRows(bodyRows, columns.labelColumns, isKeyRow);
   const questionColumns = mapPupilColumns(pupilRows, columns.questionColumns, scoreColumn);
   return {
