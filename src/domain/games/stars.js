@@ -1,5 +1,7 @@
 const STAR_THRESHOLDS = [0.3, 0.6, 0.9];
 
+export const MAX_STAR_COUNT = STAR_THRESHOLDS.length;
+
 /** Returns 0 to 3 stars for `score` out of `targetScore`. */
 export function computeStarCount(score, targetScore) {
   return STAR_THRESHOLDS.filter((threshold) => score / targetScore >= threshold).length;

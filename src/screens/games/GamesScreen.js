@@ -1,14 +1,34 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 
+import { CardGrid } from "../../components/CardGrid";
+import { GameCard } from "../../components/games/GameCard";
+import { GAME_CATALOG } from "../../components/games/gameCatalog";
+import { StarTotalPanel } from "../../components/games/StarTotalPanel";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScrollArea } from "../../components/ScrollArea";
+import { selectBestGameScores } from "../../context/gameScoresSlice";
+import { countStars, findHighestRow, listBestScoreRows } from "../../domain/games/bestScores";
+import { useLayout } from "../../hooks/useLayout";
 
 export function GamesScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation("games");
+  const { isWide, isShort } = useLayout();
+  const rows = listBestScoreRows(useSelector(selectBestGameScores));
+  const compactColumnCount = isShort ? 2 : 1;
 
   return (
     <Screen>
-      <ScreenHeader navigation="none" title={t("tabs.games")} />
+      <ScreenHeader navigation="none" title={t("common:tabs.games")} subtitle={t("subtitle")} />
+      <ScrollArea>
+        <CardGrid columnCount={isWide ? 3 : compactColumnCount}>
+          {Object.keys(GAME_CATALOG).map((game) => (
+            <GameCard key={game} game={game} highestRow={findHighestRow(rows, game)} />
+          ))}
+        </CardGrid>
+        <StarTotalPanel {...countStars(rows)} />
+      </ScrollArea>
     </Screen>
   );
 }

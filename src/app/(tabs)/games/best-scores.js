@@ -1,0 +1,1 @@
+export { BestScoresScreen as default } from "../../../screens/games/BestScoresScreen";

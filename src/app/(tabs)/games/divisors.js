@@ -1,0 +1,1 @@
+export { DivisorSetupScreen as default } from "../../../screens/games/DivisorSetupScreen";

@@ -1,0 +1,1 @@
+export { PrimeSetupScreen as default } from "../../../screens/games/PrimeSetupScreen";

@@ -1,0 +1,1 @@
+export { DivisorGameScreen as default } from "../../screens/games/DivisorGameScreen";

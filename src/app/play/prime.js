@@ -1,0 +1,1 @@
+export { PrimeGameScreen as default } from "../../screens/games/PrimeGameScreen";

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { divideWithRemainder } from "../../domain/arithmetic/divisors";
+import { useFormat } from "../../hooks/useFormat";
+import { useRuleExplanation } from "../../hooks/useRuleExplanation";
+import { Explanation } from "../games/Explanation";
+
+/** Explains each mistake of `answer`: by a Euclidean division, or in the rules mode by its rule. */
+export function DivisorMistakes({ answer: { number, mistakes }, mode, color }) {
+  const { t } = useTranslation("divisorGame");
+  const { formatDivision } = useFormat();
+  const explainRule = useRuleExplanation();
+
+  return mistakes.map(({ candidate, kind }) => (
+    <Explanation
+      key={candidate}
+      title={t(`mistakes.${kind}`, { candidate })}
+      reason={
+        mode === "rules"
+          ? explainRule(number, candidate)
+          : formatDivision(divideWithRemainder(number, candidate))
+      }
+      color={color}
+    />
+  ));
+}

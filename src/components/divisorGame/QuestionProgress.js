@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { countCorrectAnswers } from "../../domain/games/answers";
+import { QUESTION_COUNT } from "../../domain/games/divisorGame";
+import { colors, palettes, radii, spacing } from "../../helpers/theme";
+import { AppText } from "../AppText";
+import { Chip } from "../Chip";
+
+function getSegmentColor(answer, isCurrent) {
+  if (answer) return palettes[answer.isCorrect ? "green" : "red"].fill;
+  return isCurrent ? palettes.purple.fill : colors.track;
+}
+
+/** The header content of a divisor game: one segment per question, and the score. */
+export function QuestionProgress({ questionIndex, answers }) {
+  const { t } = useTranslation("divisorGame");
+
+  return (
+    <>
+      <View style={styles.progress}>
+        <AppText variant="label">
+          {t("progress", { position: questionIndex + 1, total: QUESTION_COUNT })}
+        </AppText>
+        <View aria-hidden style={styles.segments}>
+          {Array.from({ length: QUESTION_COUNT }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.segment,
+                { backgroundColor: getSegmentColor(answers[index], index === questionIndex) },
+              ]}
+            />
+          ))}
+        </View>
+      </View>
+      <Chip
+        icon="star"
+        tone="purple"
+        label={t("points", { count: countCorrectAnswers(answers) })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, gap: spacing.xs },
+  segments: { flexDirection: "row", gap: 3 },
+  segment: { flex: 1, height: 12, borderRadius: radii.pill },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useState } from "react";
+
+import { computePrimeScore } from "../../domain/games/primeGame";
+import { useRoundSounds, useSaveScore } from "../../hooks/useGameRound";
+import { usePrimeGame } from "../../hooks/usePrimeGame";
+import { LeaveDialog } from "../LeaveDialog";
+import { Screen } from "../Screen";
+import { ScreenHeader } from "../ScreenHeader";
+import { CountdownDisplay } from "./CountdownDisplay";
+import { PrimeBoard } from "./PrimeBoard";
+import { PrimeEnd } from "./PrimeEnd";
+
+/** The disabled board stays this long, so that a late answer cannot hit an end screen button. */
+export const END_DELAY_MS = 1000;
+
+/** One round of the prime game, from its start to its end screen. */
+export function PrimeRound({ round, settings, onPlayAgain }) {
+  const { game, isPaused, leaveGuard, submitAnswer } = usePrimeGame({
+    ...settings,
+    seed: round.drawSeed,
+  });
+  const [isEndShown, setIsEndShown] = useState(false);
+  const { answers, countdown } = game;
+  const isOver = game.status === "over";
+  useSaveScore(round, isOver ? computePrimeScore(answers) : null);
+  useRoundSounds(answers.at(-1), isOver);
+
+  useEffect(() => {
+    if (!isOver) return undefined;
+    const timeoutId = setTimeout(() => setIsEndShown(true), END_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isOver]);
+
+  if (isEndShown) {
+    return (
+      <PrimeEnd round={round} settings={settings} answers={answers} onPlayAgain={onPlayAgain} />
+    );
+  }
+
+  return (
+    <Screen isFullScreen>
+      <ScreenHeader navigation="close">
+        <CountdownDisplay countdown={countdown} durationSeconds={settings.durationSeconds} />
+      </ScreenHeader>
+      <PrimeBoard
+        game={game}
+        isPaused={isPaused}
+        bestScore={round.previousBestScore}
+        onAnswer={submitAnswer}
+      />
+      <LeaveDialog guard={leaveGuard} />
+    </Screen>
+  );
+}

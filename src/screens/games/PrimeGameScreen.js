@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { PrimeRound } from "../../components/primeGame/PrimeRound";
+import { parsePrimeGameParams } from "../../domain/games/playParams";
+import { getPrimeSettingsKey } from "../../domain/games/primeGame";
+import { useGameRound } from "../../hooks/useGameRound";
+import { NotFoundScreen } from "../NotFoundScreen";
+
+function PrimeGame({ settings, seed }) {
+  const [round, startNextRound] = useGameRound("prime", getPrimeSettingsKey(settings), seed);
+  return (
+    <PrimeRound key={round.id} round={round} settings={settings} onPlayAgain={startNextRound} />
+  );
+}
+
+export function PrimeGameScreen() {
+  const gameProps = parsePrimeGameParams(useLocalSearchParams());
+  if (gameProps === null) return <NotFoundScreen />;
+  return <PrimeGame key={JSON.stringify(gameProps)} {...gameProps} />;
+}
