@@ -5,13 +5,13 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 /** A short, non-interactive status label. */
-export function Chip({ label, icon, tone, style }) {
+export function Chip({ label, icon, tone, isLarge = false, style }) {
   const palette = palettes[tone];
 
   return (
     <View style={[styles.chip, { backgroundColor: palette.tint }, style]}>
-      {icon && <Icon name={icon} size={16} color={palette.text} />}
-      <AppText variant="number" size={14} color={palette.text} style={styles.label}>
+      {icon && <Icon name={icon} size={isLarge ? 22 : 16} color={palette.text} />}
+      <AppText variant="number" size={isLarge ? 20 : 14} color={palette.text} style={styles.label}>
         {label}
       </AppText>
     </View>
