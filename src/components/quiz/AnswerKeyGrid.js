@@ -13,6 +13,8 @@ import { ChoiceBadge } from "./ChoiceBadge";
 const PANEL_PADDING = spacing.lg;
 const MIN_BADGE_SIZE = 28;
 const MAX_BADGE_SIZE = 150;
+// Below 100, so that a rounding error in the layout never wraps the last column.
+const ROW_WIDTH_PERCENT = 99.9;
 
 /** Returns rows of five or of ten, whichever gives the larger badges in `width` × `height`. */
 function fitGrid(cellCount, { width, height }) {
@@ -20,9 +22,9 @@ function fitGrid(cellCount, { width, height }) {
     const cellWidth = (width - 2 * PANEL_PADDING) / columnCount;
     const cellHeight = (height - 2 * PANEL_PADDING) / Math.ceil(cellCount / columnCount);
     const fittedSize = Math.floor(Math.min(cellWidth * 0.8, cellHeight * 0.55, MAX_BADGE_SIZE));
-    return { columnCount, badgeSize: Math.max(MIN_BADGE_SIZE, fittedSize), fittedSize };
+    return { columnCount, badgeSize: Math.max(MIN_BADGE_SIZE, fittedSize) };
   });
-  return wideGrid.fittedSize > narrowGrid.fittedSize ? wideGrid : narrowGrid;
+  return wideGrid.badgeSize > narrowGrid.badgeSize ? wideGrid : narrowGrid;
 }
 
 /** The number and the correct letter of each of `questions`, fitted to the free height. */
@@ -43,7 +45,7 @@ export function AnswerKeyGrid({ questions }) {
               number: index + 1,
               letter: CHOICE_LETTERS[correctIndex],
             })}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+            style={[styles.cell, { width: `${ROW_WIDTH_PERCENT / columnCount}%` }]}
           >
             <AppText variant="number" size={badgeSize * 0.45} color={colors.heroText} isFixedSize>
               {index + 1}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CHOICE_LETTERS } from "../../domain/quiz/questionBank";
-import { colors, palettes } from "../../helpers/theme";
+import { colors, palettes, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
@@ -20,10 +20,14 @@ export function ProjectedChoice({ choiceIndex, text, status, metrics, children }
   const { textColor, cardTone, badgeTone } = APPEARANCES[status];
   const { badgeSize, choiceSize, choicePadding, isFixedSize } = metrics;
   const isCorrect = status === "correct";
+  const paddingStyle = {
+    paddingVertical: choicePadding,
+    paddingHorizontal: Math.max(choicePadding, spacing.md),
+  };
   const letter = CHOICE_LETTERS[choiceIndex];
 
   return (
-    <Card tone={cardTone} style={[styles.card, { padding: choicePadding }]}>
+    <Card tone={cardTone} style={[styles.card, paddingStyle]}>
       <View
         accessible
         aria-label={t(isCorrect ? "correctChoice" : "choice", { letter, text })}

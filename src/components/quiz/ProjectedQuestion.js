@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../helpers/theme";
@@ -48,6 +49,7 @@ function getMetrics({ width, height, isWide, isShort }) {
  */
 export function ProjectedQuestion({ question, isAnswerShown = false, renderChoiceAccessory }) {
   const layout = useLayout();
+  const scrollRef = useRef(null);
   const getQuestionText = useQuestionText();
   const { prompt, choices, explanation } = getQuestionText(question);
   const metrics = getMetrics(layout);
@@ -61,13 +63,17 @@ export function ProjectedQuestion({ question, isAnswerShown = false, renderChoic
     : [[0], [1], [2], [3]];
   useAnnouncement(isAnswerShown ? explanation : prompt.replaceAll("*", ""));
 
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [question]);
+
   function getChoiceStatus(choiceIndex) {
     if (!isAnswerShown) return "unrevealed";
     return choiceIndex === question.correctIndex ? "correct" : "incorrect";
   }
 
   return (
-    <ScrollArea contentStyle={[{ gap }, layout.isShort && styles.row]}>
+    <ScrollArea ref={scrollRef} contentStyle={[{ gap }, layout.isShort && styles.row]}>
       <HeroPanel style={[styles.panel, layout.isShort && styles.column]}>
         <HighlightedText
           text={prompt}

@@ -12,11 +12,11 @@ import { TOPIC_STYLES } from "./topicStyles";
 
 const MAX_LARGE_TILE_COUNT = 16;
 
-/** A preview of a quiz. `questionTopics` has the topic of each question, or `undefined` if none is chosen. */
+/** A preview of a quiz. Each of `questionTopics` is `undefined` while no topic is chosen. */
 export function QuizOutline({ questionTopics }) {
   const { t } = useTranslation("quiz");
-  const { isWide } = useLayout();
-  const hasLargeTiles = isWide && questionTopics.length <= MAX_LARGE_TILE_COUNT;
+  const { isWide, isLandscape } = useLayout();
+  const hasLargeTiles = isWide && isLandscape && questionTopics.length <= MAX_LARGE_TILE_COUNT;
   const chosenTopics = TOPICS.filter((topic) => questionTopics.includes(topic));
 
   return (
@@ -30,7 +30,7 @@ export function QuizOutline({ questionTopics }) {
             key={index}
             label={index + 1}
             tone={TOPIC_STYLES[topic]?.tone ?? "slate"}
-            size={hasLargeTiles ? 54 : 42}
+            size={hasLargeTiles ? 54 : 40}
             isFilled
           />
         ))}

@@ -10,7 +10,10 @@ import {
   quizSetupSchema,
 } from "../../domain/quiz/quizSetup";
 import { useLayout } from "../../hooks/useLayout";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { Button } from "../Button";
+import { LeaveDialog } from "../LeaveDialog";
+import { ScreenHeader } from "../ScreenHeader";
 import { SplitLayout } from "../SplitLayout";
 import { ClassLabelField } from "./ClassLabelField";
 import { QuestionCountField } from "./QuestionCountField";
@@ -30,9 +33,9 @@ function getInitialValues(sourceSession) {
  */
 export function QuizSetupForm({ sourceSession, onSubmit }) {
   const { t } = useTranslation("quiz");
-  const { isLandscape } = useLayout();
+  const { isLandscape, isShort } = useLayout();
   const classLabelRef = useRef(null);
-  const { values, errors, submitCount, setFieldValue, submitForm, validateForm } = useFormik({
+  const form = useFormik({
     initialValues: getInitialValues(sourceSession),
     validationSchema: quizSetupSchema,
     onSubmit: (validValues) => {
@@ -40,18 +43,20 @@ export function QuizSetupForm({ sourceSession, onSubmit }) {
       onSubmit(quizSetupSchema.cast(validValues));
     },
   });
+  const { values, errors, setFieldValue } = form;
+  const guard = useLeaveGuard(values.classLabel !== "" && !form.isSubmitting);
 
   async function handleStart() {
-    await submitForm();
+    await form.submitForm();
     // Focusing scrolls the field and its error into view.
-    if ((await validateForm()).classLabel) classLabelRef.current.focus();
+    if ((await form.validateForm()).classLabel) classLabelRef.current?.focus();
   }
 
   function translateError(code) {
     return code && t(`setup.errors.${code}`, { max: MAX_CLASS_LABEL_LENGTH });
   }
 
-  const isClassLabelErrorShown = submitCount > 0 || errors.classLabel === "classLabelTooLong";
+  const isClassLabelErrorShown = form.submitCount > 0 || errors.classLabel === "classLabelTooLong";
   const classLabelField = (
     <ClassLabelField
       inputRef={classLabelRef}
@@ -61,48 +66,52 @@ export function QuizSetupForm({ sourceSession, onSubmit }) {
     />
   );
   const outline = <QuizOutline questionTopics={listQuestionTopics(values)} />;
-
-  const panes = sourceSession
-    ? {
-        start: (
-          <>
-            {classLabelField}
-            {outline}
-          </>
-        ),
-        end: <ReusedQuestions session={sourceSession} />,
-      }
-    : {
-        start: (
-          <>
-            {classLabelField}
-            <TopicsField
-              topics={values.topics}
-              errorMessage={translateError(errors.topics)}
-              onChange={(topics) => setFieldValue("topics", topics)}
-            />
-          </>
-        ),
-        end: (
-          <>
-            <QuestionCountField
-              count={values.questionCount}
-              onChange={(count) => setFieldValue("questionCount", count)}
-            />
-            {outline}
-          </>
-        ),
-      };
+  const topicsField = (
+    <TopicsField
+      topics={values.topics}
+      errorMessage={translateError(errors.topics)}
+      onChange={(topics) => setFieldValue("topics", topics)}
+    />
+  );
+  const countPane = (
+    <>
+      <QuestionCountField
+        count={values.questionCount}
+        onChange={(count) => setFieldValue("questionCount", count)}
+      />
+      {outline}
+    </>
+  );
+  const startButton = (
+    <Button
+      label={t("setup.start")}
+      icon="play"
+      tone="green"
+      disabled={values.topics.length === 0}
+      onPress={handleStart}
+    />
+  );
 
   return (
     <>
-      <SplitLayout isSplit={isLandscape} {...panes} />
-      <Button
-        label={t("setup.start")}
-        icon="play"
-        tone="green"
-        disabled={values.topics.length === 0}
-        onPress={handleStart}
+      <ScreenHeader title={t(sourceSession ? "reuse.title" : "setup.title")}>
+        {isShort && startButton}
+      </ScreenHeader>
+      <SplitLayout
+        isSplit={isLandscape}
+        start={
+          <>
+            {classLabelField}
+            {sourceSession ? outline : topicsField}
+          </>
+        }
+        end={sourceSession ? <ReusedQuestions session={sourceSession} /> : countPane}
+      />
+      {!isShort && startButton}
+      <LeaveDialog
+        guard={guard}
+        title={t("setup.leave.title")}
+        message={t("setup.leave.message")}
       />
     </>
   );

@@ -1,12 +1,10 @@
 import { nanoid } from "@reduxjs/toolkit";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { QuizSetupForm } from "../../components/quiz/QuizSetupForm";
 import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
 import { selectSession, sessionCreated } from "../../context/quizSessionsSlice";
 import { drawQuestionIds } from "../../domain/quiz/drawQuestionIds";
 import { createSeed } from "../../helpers/createSeed";
@@ -14,7 +12,6 @@ import { NotFoundScreen } from "../NotFoundScreen";
 
 /** The route parameter `source` is the id of a session whose questions are reused. */
 export function QuizSetupScreen() {
-  const { t } = useTranslation("quiz");
   const { source } = useLocalSearchParams();
   const router = useRouter();
   const dispatch = useDispatch();
@@ -35,7 +32,6 @@ export function QuizSetupScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t(sourceSession ? "reuse.title" : "setup.title")} />
       <QuizSetupForm key={source} sourceSession={sourceSession} onSubmit={handleSubmit} />
     </Screen>
   );
