@@ -1,22 +1,18 @@
+import { createClassResults, simulateClassAnswers } from "../../test/fixtures/createClassResults";
 import { createSession } from "../../test/fixtures/createSession";
 
 const LONG_CLASS_LABEL = "Terminale maths expertes, groupe du midi";
 
-function createPupilResults(sessionId, pupilCount) {
-  return Array.from({ length: pupilCount }, (_, index) => ({
-    id: `${sessionId}-${index}`,
-    sessionId,
-    pupilLabel: `Élève ${index + 1}`,
-    answers: Array(15).fill(null),
-    scoreByTopic: {},
-    total: 0,
-  }));
-}
+const importedSession = createSession({
+  id: "imported",
+  classLabel: "5e A",
+  createdAt: "2027-01-05T09:00:00.000Z",
+});
 
 export const quizSessions = {
   collections: {
     quizSessions: [
-      createSession({ id: "imported", classLabel: "5e A", createdAt: "2027-01-05T09:00:00.000Z" }),
+      importedSession,
       createSession({ id: "longest", classLabel: LONG_CLASS_LABEL, questionCount: 30 }),
       createSession({
         id: "cut-short",
@@ -27,7 +23,7 @@ export const quizSessions = {
       createSession({ id: "draft", classLabel: "4e D", status: "draft", shownQuestionCount: 0 }),
       createSession({ id: "running", status: "running", shownQuestionCount: 4 }),
     ],
-    pupilResults: createPupilResults("imported", 26),
+    pupilResults: createClassResults(importedSession, simulateClassAnswers(importedSession, 26)),
   },
 };
 
