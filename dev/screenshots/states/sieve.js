@@ -71,7 +71,7 @@ module.exports = [
     run: async (driver) => {
       await selectSize(driver, 400);
       await sievePrimes(driver, [19, 17, 13, 11]);
-      await pressNumbers(driver, [7, 11 * 2]);
+      await pressNumbers(driver, [7, 22]);
     },
   },
 ];

@@ -45,7 +45,7 @@ export function SieveCellFace({ number, status, prime, fontSize, isCompact }) {
             {
               width: fontSize * 1.9,
               height: fontSize / 7,
-              backgroundColor: palettes[getPrimeTone(prime)].fill,
+              backgroundColor: palettes[getPrimeTone(prime)].shade,
             },
           ]}
         />
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   strike: {
     position: "absolute",
     borderRadius: 2,
-    opacity: 0.7,
+    opacity: 0.55,
     transform: [{ rotate: "-32deg" }],
   },
 });

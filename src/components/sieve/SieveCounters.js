@@ -45,6 +45,7 @@ export function SieveCounters({ sieve, style }) {
   const { t } = useTranslation("sieve");
   const { isWide } = useLayout();
   const { crossedCount, compositeCount } = sieve;
+  const isFinished = isSieveFinished(sieve);
   const primes = listNumbersWithStatus(sieve, "prime");
   const crossedCounter = (
     <Counter
@@ -70,19 +71,21 @@ export function SieveCounters({ sieve, style }) {
     <View style={[styles.cards, style]}>
       <Card style={styles.primeCard}>
         {primeCounter}
-        {!isSieveFinished(sieve) && <PrimeTiles primes={primes} />}
+        {!isFinished && <PrimeTiles primes={primes} />}
       </Card>
-      <Card>
-        {crossedCounter}
-        <ProgressBar ratio={crossedCount / compositeCount} />
-      </Card>
+      {!isFinished && (
+        <Card>
+          {crossedCounter}
+          <ProgressBar ratio={crossedCount / compositeCount} />
+        </Card>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
-  primeCard: { gap: spacing.sm },
+  primeCard: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
   compactCard: { gap: 0, paddingVertical: spacing.sm },
   counter: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flex: 1 },

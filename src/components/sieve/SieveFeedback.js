@@ -1,32 +1,30 @@
 import { useTranslation } from "react-i18next";
 
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormat } from "../../hooks/useFormat";
 import { Feedback } from "../Feedback";
 
 const KINDS_BY_OUTCOME_CODE = {
-  notPrime: "incorrect",
-  notMultiple: "incorrect",
+  primeSelected: "correct",
+  noMultipleLeft: "correct",
+  crossed: "correct",
+  allMultiplesCrossed: "correct",
   alreadyCrossed: "info",
   alreadyFound: "info",
-  noMultipleLeft: "correct",
-  allMultiplesCrossed: "correct",
+  notPrime: "incorrect",
+  notMultiple: "incorrect",
 };
 
-/** Explains the `outcome` of the latest move, unless the grid already shows it. */
-export function SieveFeedback({ outcome }) {
+/** Explains the `outcome` of the latest move. A crossed multiple needs only its product. */
+export function SieveFeedback({ outcome: { code, number, division }, style }) {
   const { t } = useTranslation("sieve");
   const { formatDivision } = useFormat();
-  const { code, number, division } = outcome;
-  const kind = KINDS_BY_OUTCOME_CODE[code];
-  useAnnouncement(code === "primeSelected" && t("feedback.primeSelected", { number }));
-  if (!kind) return null;
 
   return (
     <Feedback
-      kind={kind}
+      kind={KINDS_BY_OUTCOME_CODE[code]}
       title={division && formatDivision(division)}
-      message={t(`feedback.${code}`, { number, divisor: division?.divisor })}
+      message={code !== "crossed" && t(`feedback.${code}`, { number, divisor: division?.divisor })}
+      style={style}
     />
   );
 }

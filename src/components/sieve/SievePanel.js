@@ -17,6 +17,7 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
   const { isWide, isLandscape } = useLayout();
   const { maxNumber, cells, compositeCount, outcome } = sieve;
   const isFinished = isSieveFinished(sieve);
+  const canCrossRemaining = canCrossRemainingMultiples(sieve);
   const hasColumns = isWide && !isLandscape;
   const columnStyle = hasColumns && styles.column;
 
@@ -27,7 +28,7 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
           <SieveSummary
             maxNumber={maxNumber}
             primeCount={cells.length - compositeCount}
-            style={hasColumns && styles.summaryColumn}
+            style={[styles.summary, hasColumns && styles.summaryColumn]}
           />
         ) : (
           <SievePrompt sieve={sieve} isScrollable={isGridScrollable} style={columnStyle} />
@@ -35,9 +36,19 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
         <SieveCounters sieve={sieve} style={columnStyle} />
         {children}
       </ScrollArea>
-      {outcome && <SieveFeedback outcome={outcome} />}
-      {canCrossRemainingMultiples(sieve) && (
-        <Button label={t("crossRemaining")} icon="flash" onPress={onCrossRemaining} />
+      {!isFinished && (
+        <View style={[styles.footer, hasColumns && styles.footerColumns]}>
+          {outcome && <SieveFeedback outcome={outcome} style={columnStyle} />}
+          {(isWide || canCrossRemaining) && (
+            <Button
+              label={t("crossRemaining")}
+              icon="flash"
+              disabled={!canCrossRemaining}
+              onPress={onCrossRemaining}
+              style={columnStyle}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -46,7 +57,10 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   content: { gap: spacing.md },
-  columns: { flexGrow: 0, flexDirection: "row" },
+  columns: { flexDirection: "row" },
+  footer: { gap: spacing.sm },
+  footerColumns: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
   column: { flex: 1 },
-  summaryColumn: { flex: 2.4 },
+  summary: { flexGrow: 1, justifyContent: "center" },
+  summaryColumn: { flexGrow: 3, flexBasis: 0 },
 });

@@ -55,6 +55,6 @@ export function SievePrompt({ sieve, isScrollable, style }) {
 }
 
 const styles = StyleSheet.create({
-  widePanel: { gap: spacing.sm, justifyContent: "center" },
+  widePanel: { flexGrow: 1, gap: spacing.sm, justifyContent: "center" },
   compactPanel: { gap: 2, paddingVertical: spacing.lg, paddingHorizontal: 20 },
 });

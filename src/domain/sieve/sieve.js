@@ -14,7 +14,7 @@ const MIN_MANUAL_CROSS_COUNT = 5;
  * - A cell's `status` is "unmarked", "highlighted", "crossed" or "prime". Its `prime` is the prime
  *   that marked it, and `errorCount` counts the wrong taps on it. Updates keep unchanged cells.
  * - `activePrime` is the prime whose multiples are highlighted, or `null`.
- * - `outcome` describes the latest move as `{ code, number, division }`; the last two are optional.
+ * - `outcome` describes the latest move as `{ code, number, division }`; the last two depend on `code`.
  */
 export function createSieve(maxNumber) {
   const cells = Array.from({ length: maxNumber - 1 }, (_, index) => ({
@@ -111,7 +111,9 @@ export function crossNumbers(sieve, numbers) {
     const outcome = { code: "allMultiplesCrossed", number: sieve.activePrime };
     return { ...nextSieve, activePrime: null, outcome };
   }
-  return { ...nextSieve, outcome: { code: "crossed" } };
+  const number = [...crossedNumbers].at(-1);
+  const division = divideWithRemainder(number, sieve.activePrime);
+  return { ...nextSieve, outcome: { code: "crossed", number, division } };
 }
 
 export function crossRemainingMultiples(sieve) {
