@@ -1,0 +1,1 @@
+export { CollatzScreen as default } from "../../../../screens/activities/CollatzScreen";

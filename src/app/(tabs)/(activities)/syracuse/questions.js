@@ -1,0 +1,1 @@
+export { CollatzQuestionsScreen as default } from "../../../../screens/activities/CollatzQuestionsScreen";

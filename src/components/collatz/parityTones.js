@@ -1,0 +1,1 @@
+export const PARITY_TONES = { even: "blue", odd: "yellow" };

@@ -1,0 +1,52 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { Calculator } from "../../components/Calculator";
+import { CollatzResult } from "../../components/collatz/CollatzResult";
+import { ProgramCard } from "../../components/collatz/ProgramCard";
+import { SequenceIllustration } from "../../components/collatz/SequenceIllustration";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { START_VALUE_RANGE } from "../../domain/collatz/sequence";
+import { useLayout } from "../../hooks/useLayout";
+
+const EXAMPLES = [13, 27, 837799].map((startValue) => ({ startValue }));
+
+export function CollatzScreen() {
+  const { t } = useTranslation("collatz");
+  const router = useRouter();
+  const { isWide, isLandscape } = useLayout();
+  const isNarrow = !isWide && !isLandscape;
+  const questionsButtonProps = {
+    label: t("questionsTitle"),
+    icon: "bulb",
+    tone: "yellow",
+    onPress: () => router.navigate("/syracuse/questions"),
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("title")} subtitle={isNarrow ? undefined : t("goal")}>
+        <Button {...questionsButtonProps} isIconOnly={isNarrow} />
+      </ScreenHeader>
+      <Calculator
+        fields={{ startValue: { label: t("startValue"), ...START_VALUE_RANGE } }}
+        tone="green"
+        header={<ProgramCard />}
+        placeholder={{
+          illustration: <SequenceIllustration />,
+          title: t("placeholder.title"),
+          message: t("placeholder.message"),
+          examples: EXAMPLES,
+        }}
+        renderResult={({ startValue }) => (
+          <>
+            <CollatzResult startValue={startValue} />
+            {isNarrow && <Button {...questionsButtonProps} label={t("answerQuestions")} />}
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
