@@ -41,3 +41,31 @@ export function listLegalMoves(gridSize, usedNumbers) {
 export function getPlayer(mode, moveIndex) {
   return mode === "duo" ? (moveIndex % 2) + 1 : 1;
 }
+
+/** Returns the fields of a JuniperGame whose chain is `used`. */
+export function computePosition({ mode, gridSize }, used) {
+  return {
+    used,
+    current: used.at(-1) ?? null,
+    turn: getPlayer(mode, used.length),
+    status: listLegalMoves(gridSize, used).length > 0 ? "playing" : "over",
+  };
+}
+
+export function isComputerPlayer({ mode, opponent }, player) {
+  return mode === "duo" && player === 2 && opponent !== "human";
+}
+
+export function isComputerTurn(game) {
+  return game.status === "playing" && isComputerPlayer(game, game.turn);
+}
+
+/** Returns the winner of a finished duo game: the player who made the last move. */
+export function getWinner({ mode, used }) {
+  return getPlayer(mode, used.length - 1);
+}
+
+/** Returns the other numbers of the grid that are divisors or multiples of `number`. */
+export function listAdjacentNumbers(gridSize, number) {
+  return listLegalMoves(gridSize, [number]);
+}

@@ -1,0 +1,1 @@
+export { JuniperSetupScreen as default } from "../../../screens/games/JuniperSetupScreen";

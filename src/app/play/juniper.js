@@ -1,0 +1,1 @@
+export { JuniperPlayScreen as default } from "../../screens/games/JuniperPlayScreen";

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { getPlayer, listGridNumbers } from "../../domain/games/juniperRules";
+import { MIN_TOUCH_SIZE } from "../../helpers/theme";
+import { useLayout } from "../../hooks/useLayout";
+import { ScrollArea } from "../ScrollArea";
+import { JuniperCell } from "./JuniperCell";
+import { PLAYER_TONES } from "./playerTones";
+
+const WIDE_METRICS = {
+  20: { columnCount: 5, fontSize: 42, gap: 12 },
+  40: { columnCount: 8, fontSize: 32, gap: 10 },
+  60: { columnCount: 10, fontSize: 27, gap: 8 },
+  100: { columnCount: 10, fontSize: 22, gap: 5 },
+};
+const COMPACT_METRICS = {
+  20: { columnCount: 5, fontSize: 26, gap: 6 },
+  40: { columnCount: 8, fontSize: 19, gap: 4 },
+  60: { columnCount: 10, fontSize: 16, gap: 3 },
+  100: { columnCount: 10, fontSize: 14, gap: 3 },
+};
+const MIN_COMPACT_ROW_HEIGHT = 28;
+
+/** Fills the free space with the numbers of `game`. `rejection` is the illegal tap to flash. */
+export function JuniperGrid({ game, rejection, onNumberPress }) {
+  const { isWide } = useLayout();
+  const { mode, gridSize, used, current } = game;
+  const { columnCount, fontSize, gap } = (isWide ? WIDE_METRICS : COMPACT_METRICS)[gridSize];
+  const rowStyle = [
+    styles.row,
+    { gap, minHeight: isWide ? MIN_TOUCH_SIZE : MIN_COMPACT_ROW_HEIGHT },
+  ];
+  const numbers = listGridNumbers(gridSize);
+  const rows = Array.from({ length: gridSize / columnCount }, (_, rowIndex) =>
+    numbers.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+
+  function renderCell(number) {
+    const moveIndex = used.indexOf(number);
+    return (
+      <JuniperCell
+        key={number}
+        number={number}
+        moveNumber={moveIndex + 1}
+        tone={moveIndex === -1 ? "neutral" : PLAYER_TONES[getPlayer(mode, moveIndex)]}
+        isCurrent={number === current}
+        rejectionId={number === rejection?.number ? rejection.id : null}
+        fontSize={fontSize}
+        onPress={onNumberPress}
+      />
+    );
+  }
+
+  return (
+    <ScrollArea testID="number-grid" style={styles.grid} contentStyle={{ gap }}>
+      {rows.map((row) => (
+        <View key={row[0]} style={rowStyle}>
+          {row.map(renderCell)}
+        </View>
+      ))}
+    </ScrollArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  row: { flexGrow: 1, flexDirection: "row" },
+});

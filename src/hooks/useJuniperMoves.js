@@ -1,0 +1,51 @@
+import { useEffect, useState } from "react";
+import { useStore } from "react-redux";
+
+import { moveUndone, playJuniperMove, selectJuniperGame } from "../context/juniperGameSlice";
+import { isComputerTurn } from "../domain/games/juniperRules";
+import { chooseComputerMove } from "../domain/games/juniperStrategy";
+import { createSeed } from "../helpers/createSeed";
+import { usePlaySound } from "./usePlaySound";
+
+/** Leaves time to see the previous move. */
+const COMPUTER_MOVE_DELAY_MS = 800;
+
+/**
+ * Plays the moves of `game`, including the computer's unless `isPaused`.
+ * `rejections` lists the illegal taps as `{ id, number, verdict, used }`, and `activeRejection` is
+ * the latest one until the chain changes.
+ */
+export function useJuniperMoves(game, isPaused) {
+  const store = useStore();
+  const playSound = usePlaySound();
+  const [rejections, setRejections] = useState([]);
+
+  // The game is read from the store, so that the grid's cells keep the same callback.
+  function playNumber(number) {
+    const currentGame = selectJuniperGame(store.getState());
+    if (currentGame.status === "over" || isComputerTurn(currentGame)) return;
+
+    const verdict = store.dispatch(playJuniperMove(number));
+    playSound(verdict === "legal" ? "tap" : "incorrect");
+    if (verdict === "legal") return;
+    const rejection = { number, verdict, used: currentGame.used };
+    setRejections((previous) => [...previous, { ...rejection, id: previous.length }]);
+  }
+
+  useEffect(() => {
+    if (isPaused || !isComputerTurn(game)) return undefined;
+    const timeoutId = setTimeout(() => {
+      store.dispatch(playJuniperMove(chooseComputerMove({ ...game, seed: createSeed() })));
+      playSound("tap");
+    }, COMPUTER_MOVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [game, isPaused, playSound, store]);
+
+  const lastRejection = rejections.at(-1);
+  return {
+    rejections,
+    activeRejection: lastRejection?.used === game.used ? lastRejection : null,
+    playNumber,
+    undoMove: () => store.dispatch(moveUndone()),
+  };
+}
