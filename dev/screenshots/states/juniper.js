@@ -1,4 +1,4 @@
-const LONG_CHAIN = [14, 7, 1, 15, 5, 10, 20, 4, 16, 8, 2, 6, 12, 3, 9, 18];
+const LONGEST_CHAIN = [8, 16, 4, 12, 6, 18, 9, 3, 15, 5, 10, 20, 2, 14, 7, 1, 11];
 const OPENING_MOVES = [8, 24, 12, 36, 18, 9];
 
 async function startGame({ press, t }, { mode, gridSize, opponent }) {
@@ -51,7 +51,7 @@ module.exports = [
   createGameState("leave-confirmation", { mode: "solo", gridSize: 20 }, [8], ({ press, t }) =>
     press(t("actions.close")),
   ),
-  createGameState("end-solo", { mode: "solo", gridSize: 20 }, LONG_CHAIN, waitForResult),
+  createGameState("end-solo", { mode: "solo", gridSize: 20 }, LONGEST_CHAIN, waitForResult),
   createGameState("end-duo", { mode: "duo", gridSize: 20 }, [7, 8, 3, 4, 12, 1, 17], waitForResult),
   createGameState(
     "end-expert",

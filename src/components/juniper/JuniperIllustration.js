@@ -21,10 +21,10 @@ const ARROW_TRANSFORMS = [
   "translate(73 118) rotate(180)",
 ];
 
-/** A chain of six moves, in a 220 × 160 box multiplied by `scale`. */
-export function JuniperIllustration({ scale = 1, arrowColor = palettes.purple.text }) {
+/** A chain of six moves, in a 220 × 160 box. */
+export function JuniperIllustration({ arrowColor = palettes.purple.text }) {
   return (
-    <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg width={WIDTH} height={HEIGHT}>
       {TILES.map(({ number, x, y, tone }) => (
         <G key={number} transform={`translate(${x} ${y})`}>
           <Rect y={3} width={TILE_SIZE} height={TILE_SIZE} rx={13} fill={palettes[tone].shade} />

@@ -1,28 +1,23 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { GridPreview } from "../../components/juniper/GridPreview";
 import { JuniperIllustration } from "../../components/juniper/JuniperIllustration";
 import { SetupLayout } from "../../components/score/SetupLayout";
+import { SetupOptions } from "../../components/score/SetupOptions";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { SegmentedControl } from "../../components/SegmentedControl";
 import { selectJuniperBestScore, startJuniperGame } from "../../context/juniperGameSlice";
 import { GRID_SIZES, MODES, OPPONENTS } from "../../domain/games/juniperRules";
 import { colors } from "../../helpers/theme";
 import { useJuniperTexts } from "../../hooks/useJuniperTexts";
-import { useLayout } from "../../hooks/useLayout";
 
 const DEFAULT_SETTINGS = { mode: "solo", gridSize: 40, opponent: "human" };
+const MODE_ICONS = { solo: "person", duo: "people" };
 
 export function JuniperSetupScreen() {
   const { t } = useTranslation("juniper");
-  const { isWide } = useLayout();
   const { listRules } = useJuniperTexts();
   const router = useRouter();
   const dispatch = useDispatch();
@@ -35,12 +30,13 @@ export function JuniperSetupScreen() {
     router.navigate("/play/juniper");
   }
 
-  function renderChoice(name, values, getLabel) {
+  function renderOptions(name, values, describeValue) {
     return (
-      <SegmentedControl
+      <SetupOptions
         label={t(`setup.${name}`)}
-        options={values.map((value) => ({ value, label: getLabel(value) }))}
+        options={values.map((value) => ({ value, ...describeValue(value) }))}
         value={settings[name]}
+        tone="purple"
         onChange={(value) => setSettings({ ...settings, [name]: value })}
       />
     );
@@ -51,27 +47,23 @@ export function JuniperSetupScreen() {
       <ScreenHeader title={t("title")} />
       <SetupLayout
         tone="purple"
-        illustration={<JuniperIllustration scale={1.3} arrowColor={colors.heroText} />}
+        illustration={<JuniperIllustration arrowColor={colors.heroText} />}
         rules={listRules(settings)}
         bestScore={isDuo ? undefined : bestScore}
         onStart={handleStart}
       >
-        <Card title={t("setup.mode")}>
-          {renderChoice("mode", MODES, (mode) => t(`modes.${mode}`))}
-        </Card>
-        {isDuo && (
-          <Card title={t("setup.opponent")}>
-            {renderChoice("opponent", OPPONENTS, (opponent) => t(`opponents.${opponent}`))}
-            <AppText variant="secondary">{t(`setup.opponentHelp.${settings.opponent}`)}</AppText>
-          </Card>
-        )}
-        <Card title={t("setup.gridSize")} style={isWide && styles.growingCard}>
-          {renderChoice("gridSize", GRID_SIZES, String)}
-          {isWide && <GridPreview gridSize={settings.gridSize} />}
-        </Card>
+        {renderOptions("mode", MODES, (mode) => ({
+          label: t(`modes.${mode}`),
+          description: t(`setup.modeHelp.${mode}`),
+          icon: MODE_ICONS[mode],
+        }))}
+        {isDuo &&
+          renderOptions("opponent", OPPONENTS, (opponent) => ({
+            label: t(`opponents.${opponent}`),
+            description: t(`setup.opponentHelp.${opponent}`),
+          }))}
+        {renderOptions("gridSize", GRID_SIZES, (gridSize) => ({ label: String(gridSize) }))}
       </SetupLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ growingCard: { flexGrow: 1 } });
