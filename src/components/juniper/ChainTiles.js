@@ -9,15 +9,15 @@ import { Icon } from "../Icon";
 import { NumberTile } from "../NumberTile";
 import { PLAYER_TONES } from "./playerTones";
 
-const ChainLink = memo(function ChainLink({ number, tone, isFirst, tileSize, arrowColor }) {
+const ChainLink = memo(function ChainLink({ number, tone, isLast, tileSize, arrowColor }) {
   return (
     <View style={styles.link}>
-      {!isFirst && (
+      <NumberTile label={number} tone={tone} isFilled size={tileSize} />
+      {!isLast && (
         <View style={{ marginHorizontal: tileSize * 0.1 }}>
           <Icon name="arrow-forward" size={tileSize * 0.38} color={arrowColor} />
         </View>
       )}
-      <NumberTile label={number} tone={tone} isFilled size={tileSize} />
     </View>
   );
 });
@@ -38,7 +38,7 @@ export function ChainTiles({ game: { mode, used }, tileSize, arrowColor, isWrapp
           key={number}
           number={number}
           tone={PLAYER_TONES[getPlayer(mode, moveIndex)]}
-          isFirst={moveIndex === 0}
+          isLast={moveIndex === used.length - 1}
           tileSize={tileSize}
           arrowColor={arrowColor}
         />

@@ -8,24 +8,26 @@ import { JuniperCell } from "./JuniperCell";
 import { PLAYER_TONES } from "./playerTones";
 
 const WIDE_METRICS = {
-  20: { columnCount: 5, fontSize: 42, gap: 12 },
-  40: { columnCount: 8, fontSize: 32, gap: 10 },
-  60: { columnCount: 10, fontSize: 27, gap: 8 },
-  100: { columnCount: 10, fontSize: 22, gap: 5 },
+  20: { landscapeColumnCount: 5, portraitColumnCount: 4, fontSize: 46, gap: 12 },
+  40: { landscapeColumnCount: 8, portraitColumnCount: 5, fontSize: 32, gap: 10 },
+  60: { landscapeColumnCount: 10, portraitColumnCount: 6, fontSize: 27, gap: 8 },
+  100: { landscapeColumnCount: 10, portraitColumnCount: 10, fontSize: 22, gap: 5 },
 };
 const COMPACT_METRICS = {
-  20: { columnCount: 5, fontSize: 26, gap: 6 },
-  40: { columnCount: 8, fontSize: 19, gap: 4 },
-  60: { columnCount: 10, fontSize: 16, gap: 3 },
-  100: { columnCount: 10, fontSize: 14, gap: 3 },
+  20: { landscapeColumnCount: 5, portraitColumnCount: 4, fontSize: 26, gap: 6 },
+  40: { landscapeColumnCount: 8, portraitColumnCount: 5, fontSize: 20, gap: 4 },
+  60: { landscapeColumnCount: 10, portraitColumnCount: 10, fontSize: 16, gap: 3 },
+  100: { landscapeColumnCount: 10, portraitColumnCount: 10, fontSize: 14, gap: 3 },
 };
 const MIN_COMPACT_ROW_HEIGHT = 28;
 
 /** Fills the free space with the numbers of `game`. `rejection` is the illegal tap to flash. */
 export function JuniperGrid({ game, rejection, onNumberPress }) {
-  const { isWide } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const { mode, gridSize, used, current } = game;
-  const { columnCount, fontSize, gap } = (isWide ? WIDE_METRICS : COMPACT_METRICS)[gridSize];
+  const metrics = (isWide ? WIDE_METRICS : COMPACT_METRICS)[gridSize];
+  const { fontSize, gap } = metrics;
+  const columnCount = isLandscape ? metrics.landscapeColumnCount : metrics.portraitColumnCount;
   const rowStyle = [
     styles.row,
     { gap, minHeight: isWide ? MIN_TOUCH_SIZE : MIN_COMPACT_ROW_HEIGHT },
