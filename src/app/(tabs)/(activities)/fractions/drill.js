@@ -1,0 +1,1 @@
+export { FractionDrillSetupScreen as default } from "../../../../screens/activities/FractionDrillSetupScreen";

@@ -1,0 +1,1 @@
+export { FractionDrillScreen as default } from "../../screens/activities/FractionDrillScreen";

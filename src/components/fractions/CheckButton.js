@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../Button";
+
+export function CheckButton({ disabled, onPress }) {
+  const { t } = useTranslation();
+  const label = t("actions.validate");
+  return (
+    <Button label={label} icon="checkmark" tone="green" disabled={disabled} onPress={onPress} />
+  );
+}
