@@ -15,3 +15,5 @@ function createScenario(steps) {
 export const activitiesInProgress = createScenario({ sieve: 4, gears: 2, irreducibles: 1 });
 
 export const activitiesCompleted = createScenario(ACTIVITY_STEP_COUNTS);
+
+export const gearsAtStep2 = createScenario({ gears: 1 });

@@ -6,7 +6,9 @@ import { OUTLINE_WIDTH, computeGearAngle, listOutlinePoints } from "../../domain
 import { colors, palettes } from "../../helpers/theme";
 import { AppText } from "../AppText";
 
-const HUB_RADIUS_RATIO = 0.54;
+const HUB_RADIUS_RATIO = 0.52;
+const MARKER_RADIUS_RATIO = 0.18;
+const MAX_MARKER_RADIUS = 15;
 const MIN_LEGIBLE_FONT_SIZE = 9;
 
 /**
@@ -18,7 +20,7 @@ export function Gear({ gear, tone, scale, passedToothCount }) {
   const { toothCount, outerRadius, rootRadius } = gear;
   const size = 2 * outerRadius * scale;
   const hubRadius = rootRadius * HUB_RADIUS_RATIO;
-  const markerRadius = Math.min(rootRadius * 0.2, 1.3);
+  const markerRadius = Math.min(rootRadius * MARKER_RADIUS_RATIO, MAX_MARKER_RADIUS / scale);
   const markerY = markerRadius * 1.2 - rootRadius;
   const fontSize = hubRadius * scale * (toothCount < 10 ? 1.2 : 1);
   const points = listOutlinePoints(gear)
