@@ -9,13 +9,15 @@ import { Icon } from "../Icon";
 import { NumberTile } from "../NumberTile";
 import { ProgressBar } from "../ProgressBar";
 
+const MAX_SHORT_CHOICE_LENGTH = 8;
+
 /** Green for the correct choice, red for the most chosen wrong one, and neutral for the others. */
 export function getChoiceTone({ question, topWrongChoice }, choiceIndex) {
   if (choiceIndex === question.correctIndex) return "green";
   return choiceIndex === topWrongChoice?.choiceIndex ? "red" : "neutral";
 }
 
-function SpreadRow({ letter, text, pupilCount, presentCount, tone = "neutral" }) {
+function SpreadRow({ letter, text, pupilCount, presentCount, tone = "neutral", hasLongChoices }) {
   const { t } = useTranslation("report");
   const isCorrect = tone === "green";
   const labelParts = [
@@ -28,9 +30,9 @@ function SpreadRow({ letter, text, pupilCount, presentCount, tone = "neutral" })
   return (
     <View accessible aria-label={labelParts.filter(Boolean).join(", ")} style={styles.row}>
       <NumberTile label={letter ?? MISSING_VALUE} tone={tone} isFilled size={30} />
-      <View style={styles.choice}>
+      <View style={[styles.choice, { flex: hasLongChoices ? 5 : 2 }]}>
         <AppText
-          size={16}
+          size={letter ? 16 : 15}
           weight={letter ? "extraBold" : "medium"}
           color={letter ? undefined : colors.textSecondary}
           style={styles.choiceText}
@@ -51,6 +53,7 @@ function SpreadRow({ letter, text, pupilCount, presentCount, tone = "neutral" })
 export function ChoiceSpread({ analysis, choices, style }) {
   const { t } = useTranslation("report");
   const { choiceCounts, unansweredCount, presentCount } = analysis;
+  const hasLongChoices = choices.some((text) => text.length > MAX_SHORT_CHOICE_LENGTH);
 
   return (
     <View style={[styles.rows, style]}>
@@ -61,18 +64,24 @@ export function ChoiceSpread({ analysis, choices, style }) {
           text={choices[choiceIndex]}
           pupilCount={choiceCounts[choiceIndex]}
           presentCount={presentCount}
+          hasLongChoices={hasLongChoices}
           tone={getChoiceTone(analysis, choiceIndex)}
         />
       ))}
-      <SpreadRow text={t("noAnswer")} pupilCount={unansweredCount} presentCount={presentCount} />
+      <SpreadRow
+        text={t("noAnswer")}
+        pupilCount={unansweredCount}
+        presentCount={presentCount}
+        hasLongChoices={hasLongChoices}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: 6 },
+  rows: { gap: 5 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  choice: { flex: 3, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  choice: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   choiceText: { flexShrink: 1 },
   bar: { flex: 2 },
   count: { minWidth: 32 },

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   splitContent: { flex: 1 },
   panes: { gap: spacing.lg },
   splitPanes: { flex: 1, flexDirection: "row-reverse" },
-  priority: { flex: 3 },
-  results: { flex: 4 },
+  priority: { flex: 4 },
+  results: { flex: 5 },
 });

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { MIN_TOUCH_SIZE, colors } from "../../helpers/theme";
+import { MIN_TOUCH_SIZE, colors, spacing } from "../../helpers/theme";
 
 /** A pressable row with a separator. Screen readers read `label`, then `description`. */
 export function ListRow({ label, description, style, ...pressableProps }) {
@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
   },

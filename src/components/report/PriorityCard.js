@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../helpers/theme";
 import { useQuestionText } from "../../hooks/useQuestionText";
+import { useReportLayout } from "../../hooks/useReportLayout";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
 import { SegmentedControl } from "../SegmentedControl";
@@ -17,6 +18,7 @@ import { ReportIllustration } from "./ReportIllustration";
 export function PriorityCard({ sessionId, report, style }) {
   const { t } = useTranslation("report");
   const getQuestionText = useQuestionText();
+  const { isNarrow } = useReportLayout();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { priorityAnalyses, presentCount } = report;
   const analysis =
@@ -33,6 +35,7 @@ export function PriorityCard({ sessionId, report, style }) {
       }))}
       value={analysis.questionIndex}
       onChange={setSelectedIndex}
+      style={isNarrow && styles.fullWidth}
     />
   );
 
@@ -56,7 +59,7 @@ export function PriorityCard({ sessionId, report, style }) {
           </>
         ) : (
           <EmptyState
-            illustration={<ReportIllustration />}
+            illustration={presentCount > 0 && <ReportIllustration />}
             title={t(`${emptyKey}.title`)}
             message={t(`${emptyKey}.message`)}
           />
@@ -68,6 +71,7 @@ export function PriorityCard({ sessionId, report, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md, gap: spacing.sm },
+  card: { paddingTop: spacing.md, gap: 10 },
+  fullWidth: { width: "100%" },
   content: { gap: spacing.sm },
 });

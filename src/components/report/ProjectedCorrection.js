@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../helpers/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLayout } from "../../hooks/useLayout";
+import { useWakeLock } from "../../hooks/useWakeLock";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Chip } from "../Chip";
@@ -22,10 +22,12 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
   const goBack = useGoBack();
   const [questionIndex, setQuestionIndex] = useState(initialIndex);
   const [isAnswerShown, setIsAnswerShown] = useState(false);
-  useKeepAwake();
+  useWakeLock();
 
   const analysis = analyses[questionIndex];
-  const isLast = questionIndex === analyses.length - 1;
+  const number = questionIndex + 1;
+  const total = analyses.length;
+  const isLast = number === total;
   const hasSpread = isAnswerShown && analysis.successRatio !== null;
 
   function showQuestion(index) {
@@ -36,10 +38,15 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
   return (
     <Screen isFullScreen>
       <ScreenHeader navigation="close">
-        <AppText variant="title" size={isWide ? 30 : 21}>
-          {`${questionIndex + 1} / ${analyses.length}`}
+        <AppText
+          variant="number"
+          weight="black"
+          size={isWide ? 36 : 21}
+          aria-label={t("quiz:run.position", { number, total })}
+        >
+          {`${number} / ${total}`}
         </AppText>
-        <ProgressBar ratio={(questionIndex + 1) / analyses.length} style={styles.main} />
+        <ProgressBar ratio={number / total} style={styles.flexible} />
         {hasSpread && (
           <Chip label={`${t("noAnswer")} · ${analysis.unansweredCount}`} tone="slate" />
         )}
@@ -53,7 +60,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
       />
       <View style={styles.footer}>
         <Button
-          label={t("correction.previous")}
+          label={t("quiz:run.previous")}
           icon={isWide ? undefined : "arrow-back"}
           isIconOnly={!isWide}
           disabled={questionIndex === 0}
@@ -63,11 +70,11 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
           label={t(isAnswerShown ? "correction.hideAnswer" : "correction.showAnswer")}
           icon={isAnswerShown ? "eye-off" : "eye"}
           tone={isAnswerShown ? "neutral" : "green"}
-          style={styles.main}
+          style={isWide ? styles.wideAnswerButton : styles.flexible}
           onPress={() => setIsAnswerShown(!isAnswerShown)}
         />
         <Button
-          label={t(isLast ? "correction.finish" : "correction.next")}
+          label={t(isLast ? "correction.finish" : "quiz:run.next")}
           icon={isLast ? "checkmark" : "arrow-forward"}
           isIconOnly={!isWide}
           tone={isAnswerShown ? "green" : "neutral"}
@@ -80,5 +87,6 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: "row", gap: spacing.md },
-  main: { flex: 1 },
+  flexible: { flex: 1 },
+  wideAnswerButton: { minWidth: 280, marginLeft: "auto" },
 });

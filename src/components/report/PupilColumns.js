@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { TOPICS } from "../../domain/records/quizSession";
-import { spacing } from "../../helpers/theme";
 
 /**
  * The columns shared by the pupil table's header and rows. When `isNarrow`, the topics move to a
@@ -33,8 +32,8 @@ export function PupilColumns({ label, renderTopic, total, isNarrow }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
-  label: { flex: 2, paddingLeft: spacing.xs },
-  topics: { flex: 4 },
+  label: { flex: 2 },
+  topics: { flex: 3.6 },
   topic: { flex: 1, alignItems: "center" },
   total: { flex: 1, alignItems: "center" },
 });

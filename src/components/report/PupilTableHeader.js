@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_SIZE, colors } from "../../helpers/theme";
+import { MIN_TOUCH_SIZE, colors, spacing } from "../../helpers/theme";
 import { useReportLayout } from "../../hooks/useReportLayout";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { PupilColumns } from "./PupilColumns";
 
-function SortButton({ sortKey, title, sort, onSortChange }) {
+function SortButton({ sortKey, sort, onSortChange }) {
   const { t } = useTranslation("report");
+  const title = t(`table.${sortKey}`);
   const isActive = sort.key === sortKey;
   const color = isActive ? colors.textPrimary : colors.textSecondary;
   const direction = sort.isDescending ? "descending" : "ascending";
@@ -36,26 +37,26 @@ function SortButton({ sortKey, title, sort, onSortChange }) {
 
 /** The column titles. Each one sorts in ascending order first; `sort` is as in `sortResults`. */
 export function PupilTableHeader({ sort, onSortChange }) {
-  const { t } = useTranslation("report");
   const { isNarrow } = useReportLayout();
 
-  function renderButton(sortKey, title) {
-    return <SortButton sortKey={sortKey} title={title} sort={sort} onSortChange={onSortChange} />;
+  function renderButton(sortKey) {
+    return <SortButton sortKey={sortKey} sort={sort} onSortChange={onSortChange} />;
   }
 
   return (
-    <View>
+    <View style={styles.header}>
       <PupilColumns
         isNarrow={isNarrow}
-        label={renderButton("label", t("table.label"))}
-        renderTopic={(topic) => renderButton(topic, t(`quiz:topics.${topic}.shortName`))}
-        total={renderButton("total", t("table.total"))}
+        label={renderButton("label")}
+        renderTopic={renderButton}
+        total={renderButton("total")}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xs },
   button: {
     alignSelf: "stretch",
     minHeight: MIN_TOUCH_SIZE,

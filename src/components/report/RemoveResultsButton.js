@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useToast } from "react-native-toast-notifications";
 import { useDispatch } from "react-redux";
 
@@ -25,6 +26,7 @@ export function RemoveResultsButton({ sessionId }) {
       <Button
         label={t("removeAll.action")}
         icon="close-circle-outline"
+        style={styles.button}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -39,3 +41,5 @@ export function RemoveResultsButton({ sessionId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: "auto" } });

@@ -19,12 +19,14 @@ export function ReportHeader({ session, results, children }) {
     session.status === "finished" ? session.shownQuestionCount : session.questionIds.length;
   const summaryParts = [
     formatDate(session.createdAt),
-    t("questionCount", { count: questionCount }),
+    t("quiz:questionCount", { count: questionCount }),
     results.length > 0 && t("pupilCount", { count: results.length }),
   ];
   const absences = absentCount > 0 ? ` ${t("absentCount", { count: absentCount })}` : "";
   const summary = (
-    <AppText variant="secondary">{summaryParts.filter(Boolean).join(" · ") + absences}</AppText>
+    <AppText variant="secondary" size={isNarrow ? 13 : undefined}>
+      {summaryParts.filter(Boolean).join(" · ") + absences}
+    </AppText>
   );
 
   return (

@@ -36,7 +36,7 @@ export function ResultsCard({ sessionId, report, results, accessory, onSelectPup
           onChange={setView}
           style={styles.views}
         />
-        {accessory}
+        <View style={styles.accessory}>{accessory}</View>
       </View>
       {view === "pupils" && <PupilTableHeader sort={sort} onSortChange={handleSortChange} />}
       <Pane key={view} ref={paneRef} contentStyle={view !== "pupils" && styles.spacedContent}>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
   },
-  views: { flexGrow: 1, flexShrink: 1 },
+  views: { flexGrow: 100, flexShrink: 1 },
+  accessory: { flexGrow: 1 },
   spacedContent: { paddingTop: spacing.md },
 });

@@ -10,7 +10,7 @@ import { Card } from "../Card";
 import { ProgressBar } from "../ProgressBar";
 import { getSuccessTone } from "./getSuccessTone";
 
-function TopicSuccess({ topic, successRatio, isNarrow }) {
+function TopicSuccess({ topic, successRatio, percentSize, isNameShort = false }) {
   const { t } = useTranslation("report");
   const { formatPercent } = useFormat();
   const name = t(`quiz:topics.${topic}.name`);
@@ -18,11 +18,11 @@ function TopicSuccess({ topic, successRatio, isNarrow }) {
 
   return (
     <View accessible aria-label={`${name}, ${percent ?? t("noQuestion")}`} style={styles.success}>
-      <View style={isNarrow ? styles.narrowTexts : styles.wideTexts}>
+      <View style={styles.texts}>
         <AppText variant="label" style={styles.name}>
-          {name}
+          {isNameShort ? t(`quiz:topics.${topic}.shortName`) : name}
         </AppText>
-        <AppText variant="result" size={isNarrow ? 22 : 36}>
+        <AppText variant="result" size={percentSize}>
           {percent ?? MISSING_VALUE}
         </AppText>
       </View>
@@ -33,13 +33,13 @@ function TopicSuccess({ topic, successRatio, isNarrow }) {
 
 /** The class's success on each of `topics`, from `buildClassReport`. */
 export function TopicCards({ topics }) {
-  const { isNarrow } = useReportLayout();
+  const { isSplit, isNarrow } = useReportLayout();
 
   if (isNarrow) {
     return (
       <Card entryIndex={0}>
         {topics.map((summary) => (
-          <TopicSuccess key={summary.topic} {...summary} isNarrow />
+          <TopicSuccess key={summary.topic} {...summary} percentSize={22} />
         ))}
       </Card>
     );
@@ -48,7 +48,7 @@ export function TopicCards({ topics }) {
     <View style={styles.row}>
       {topics.map((summary, index) => (
         <Card key={summary.topic} entryIndex={index} style={styles.card}>
-          <TopicSuccess {...summary} />
+          <TopicSuccess {...summary} percentSize={isSplit ? 38 : 28} isNameShort={!isSplit} />
         </Card>
       ))}
     </View>
@@ -57,14 +57,15 @@ export function TopicCards({ topics }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.lg },
-  card: { flex: 1, paddingVertical: 14 },
+  card: { flex: 1, paddingTop: spacing.sm },
   success: { flexGrow: 1, gap: spacing.xs },
-  wideTexts: { flexGrow: 1, justifyContent: "space-between", gap: 2 },
-  narrowTexts: {
+  texts: {
+    flexGrow: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
 });

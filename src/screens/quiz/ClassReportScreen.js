@@ -47,7 +47,7 @@ export function ClassReportScreen() {
         <Button
           isIconOnly
           icon="trash-outline"
-          label={t("actions.deleteQuiz")}
+          label={t("quiz:deletion.action")}
           onPress={() => setIsDeleting(true)}
         />
       </ReportHeader>
