@@ -2,7 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 
 import { createClassResults, simulateClassAnswers } from "../../fixtures/createClassResults";
 import { createSession } from "../../fixtures/createSession";
-import { PHONE, advanceTime, press, pressInDialog, renderApp } from "../../support/renderApp";
+import { PHONE, press, pressInDialog, renderApp } from "../../support/renderApp";
 
 function renderList(quizSessions, pupilResults = []) {
   return renderApp("/quiz", { collections: { quizSessions, pupilResults } });
@@ -110,9 +110,19 @@ describe("deletion", () => {
     jest.spyOn(storage, "set").mockRejectedValue(new Error("Simulated write failure."));
 
     await pressInDialog("Delete");
-    await advanceTime(100);
 
     expect(screen.getByText("The quiz could not be deleted. Please try again.")).toBeOnTheScreen();
     expect(listClassLabels()).toEqual(["5e B"]);
+  });
+
+  test("can be retried after a failure", async () => {
+    const { storage } = await openConfirmation();
+    jest.spyOn(storage, "set").mockRejectedValueOnce(new Error("Simulated write failure."));
+    await pressInDialog("Delete");
+
+    await pressInDialog("Delete");
+
+    expect(storage.getCollection("quizSessions")).toEqual([]);
+    expect(storage.getCollection("pupilResults")).toEqual([]);
   });
 });
