@@ -1,5 +1,6 @@
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
-const ES_MODULE_PACKAGES = "@reduxjs/toolkit|immer|react-redux|@formatjs";
+// These packages ship ES modules, or worklets that need the Babel plugin.
+const TRANSFORMED_PACKAGES = "@reduxjs/toolkit|immer|react-redux|@formatjs|@gorhom";
 
 function createProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -15,7 +16,7 @@ function createProject(platform) {
       [SCRIPT_PATTERN]: [transformer, { ...babelOptions, caller }],
     },
     transformIgnorePatterns: [
-      packagePattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
+      packagePattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
       ...otherIgnorePatterns,
     ],
     testMatch: ["<rootDir>/test/**/*.test.js"],
