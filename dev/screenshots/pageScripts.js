@@ -64,6 +64,22 @@ function findLayoutProblems() {
     return null;
   }
 
+  /** Returns the bounds of a text without its spaces, which can hang past the end of a line. */
+  function measureWords(textNode) {
+    const range = document.createRange();
+    const boxes = [...textNode.data.matchAll(/\S+/g)].map((match) => {
+      range.setStart(textNode, match.index);
+      range.setEnd(textNode, match.index + match[0].length);
+      return range.getBoundingClientRect();
+    });
+    return {
+      left: Math.min(...boxes.map(({ left }) => left)),
+      right: Math.max(...boxes.map(({ right }) => right)),
+      top: Math.min(...boxes.map(({ top }) => top)),
+      bottom: Math.max(...boxes.map(({ bottom }) => bottom)),
+    };
+  }
+
   /** Returns a word or a number that wraps in its middle because its box is too narrow. */
   function findBrokenWord(textNode) {
     const range = document.createRange();
@@ -82,9 +98,7 @@ function findLayoutProblems() {
     if (!data.trim() || !isRendered(parentElement)) continue;
     // Users' text can have any length, so it may be truncated or wrapped anywhere.
     if (parentElement.closest('[data-testid="user-text"]')) continue;
-    const range = document.createRange();
-    range.selectNode(walker.currentNode);
-    const axis = findClippedAxis(parentElement, range.getBoundingClientRect());
+    const axis = findClippedAxis(parentElement, measureWords(walker.currentNode));
     if (axis) problems.push(`clipped text (${axis}): "${data.slice(0, 50)}"`);
     const brokenWord = findBrokenWord(walker.currentNode);
     if (brokenWord) problems.push(`broken word: "${brokenWord}"`);
