@@ -1,26 +1,13 @@
-import * as DocumentPicker from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
 
 import { pickResultsFile } from "../../src/services/pickResultsFile";
+import { selectPickerFile } from "../fakes/selectPickerFile";
 import { readSampleBytes } from "../fixtures/readSampleFile";
 
-// jest-expo replaces the native module of expo-file-system with an in-memory file system.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 const FIFTY_MEGABYTES = 50 * 1024 * 1024;
-
-/** Makes the picker return a cached copy that holds `bytes`, and returns that copy. */
-function selectFile(bytes, assetFields = {}) {
-  const copy = new File(assetFields.uri ?? Paths.join(Paths.cache, "copy.csv"));
-  copy.create({ intermediates: true, overwrite: true });
-  copy.write(bytes);
-  const asset = { uri: copy.uri, name: "resultats.csv", mimeType: "text/csv", size: bytes.length };
-  DocumentPicker.getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ ...asset, ...assetFields }],
-  });
-  return copy;
-}
 
 function encodeText(text) {
   return new Uint8Array(Buffer.from(text));
@@ -37,39 +24,39 @@ afterEach(() => {
 });
 
 test("resolves to null when the picker is cancelled", async () => {
-  DocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   await expect(pickResultsFile()).resolves.toBeNull();
 });
 
 test("decodes UTF-8 without its byte order mark", async () => {
-  selectFile(encodeText("\uFEFFZoé;A"));
+  selectPickerFile(encodeText("\uFEFFZoé;A"));
   await expect(pickResultsFile()).resolves.toBe("Zoé;A");
 });
 
 test("reads a CSV file that Windows labelled as an Excel file", async () => {
-  selectFile(encodeText("Zoé;A"), { mimeType: "application/vnd.ms-excel" });
+  selectPickerFile(encodeText("Zoé;A"), { mimeType: "application/vnd.ms-excel" });
   await expect(pickResultsFile()).resolves.toBe("Zoé;A");
 });
 
 test("reads a file that has no name, type or size", async () => {
-  selectFile(encodeText("Zoé;A"), { name: null, mimeType: null, size: null });
+  selectPickerFile(encodeText("Zoé;A"), { name: null, mimeType: null, size: null });
   await expect(pickResultsFile()).resolves.toBe("Zoé;A");
 });
 
 test("refuses invalid-windows-1252.csv", async () => {
-  selectFile(readSampleBytes("invalid-windows-1252.csv"));
+  selectPickerFile(readSampleBytes("invalid-windows-1252.csv"));
   await expect(pickResultsFile()).rejects.toMatchObject({ code: "invalidEncoding" });
 });
 
 test("refuses a 50 MB file unread", async () => {
-  selectFile(encodeText("Zoé;A"), { size: FIFTY_MEGABYTES });
+  selectPickerFile(encodeText("Zoé;A"), { size: FIFTY_MEGABYTES });
 
   await expect(pickResultsFile()).rejects.toMatchObject({ code: "fileTooLarge" });
   expect(readBytes).not.toHaveBeenCalled();
 });
 
 test.each([null, 0])("measures the copy when the picker reports the size %s", async (size) => {
-  selectFile(new Uint8Array(1024 * 1024 + 1), { size });
+  selectPickerFile(new Uint8Array(1024 * 1024 + 1), { size });
 
   await expect(pickResultsFile()).rejects.toMatchObject({ code: "fileTooLarge" });
   expect(readBytes).not.toHaveBeenCalled();
@@ -80,18 +67,18 @@ test.each([
   { name: "resultats.pdf", mimeType: "application/octet-stream" },
   { name: "1000023", mimeType: "image/jpeg", size: FIFTY_MEGABYTES },
 ])("refuses $name as not a text file", async (assetFields) => {
-  selectFile(encodeText("PK"), assetFields);
+  selectPickerFile(encodeText("PK"), assetFields);
   await expect(pickResultsFile()).rejects.toMatchObject({ code: "notTextFile" });
 });
 
 test("deletes the cached copy after reading it", async () => {
-  const copy = selectFile(encodeText("Zoé;A"));
+  const copy = selectPickerFile(encodeText("Zoé;A"));
   await pickResultsFile();
   expect(copy.exists).toBe(false);
 });
 
 test("deletes the cached copy when reading fails", async () => {
-  const copy = selectFile(encodeText("Zoé;A"));
+  const copy = selectPickerFile(encodeText("Zoé;A"));
   readBytes.mockRejectedValue(new Error("Simulated read failure."));
 
   await expect(pickResultsFile()).rejects.toThrow("Simulated read failure.");
@@ -99,7 +86,7 @@ test("deletes the cached copy when reading fails", async () => {
 });
 
 test("resolves to the text when the copy cannot be deleted", async () => {
-  selectFile(encodeText("Zoé;A"));
+  selectPickerFile(encodeText("Zoé;A"));
   jest.spyOn(File.prototype, "delete").mockImplementationOnce(() => {
     throw new Error("Simulated deletion failure.");
   });
@@ -108,7 +95,9 @@ test("resolves to the text when the copy cannot be deleted", async () => {
 });
 
 test("never deletes a content URI", async () => {
-  const original = selectFile(encodeText("Zoé;A"), { uri: "content://documents/resultats.csv" });
+  const original = selectPickerFile(encodeText("Zoé;A"), {
+    uri: "content://documents/resultats.csv",
+  });
   await pickResultsFile();
   expect(original.exists).toBe(true);
 });

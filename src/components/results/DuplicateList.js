@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "../Button";
 import { Feedback } from "../Feedback";
@@ -21,12 +22,14 @@ export function DuplicateList({ duplicates, areNamesHidden }) {
   return (
     <>
       {correctedLabels.length > 0 && (
-        <Feedback
-          kind="warning"
-          title={t("duplicates.corrections", { count: correctedLabels.length })}
-        >
-          {areNamesShown && <UserTextList texts={correctedLabels} tone="yellow" />}
-        </Feedback>
+        <View testID="corrected-pupils">
+          <Feedback
+            kind="warning"
+            title={t("duplicates.corrections", { count: correctedLabels.length })}
+          >
+            {areNamesShown && <UserTextList texts={correctedLabels} tone="yellow" />}
+          </Feedback>
+        </View>
       )}
       {areNamesShown && otherLabels.length > 0 && <UserTextList texts={otherLabels} />}
       {!areNamesShown && (
