@@ -26,7 +26,12 @@ function writeFileWithChangedKey(pupilCount, isChanged) {
   return writeResultsFile("qcmCam1", createFileContent(answerKey, pupilCount));
 }
 
-export const importSample = createScenario(SAMPLE_RESULTS_FILE);
+export const importSample = createScenario(
+  writeResultsFile("qcmCam1", {
+    answerKey: ANSWER_KEY,
+    rows: createClassResults(SESSION, simulateClassAnswers(SESSION, 26)),
+  }),
+);
 
 export const importFailingWrites = { ...importSample, ...failingWrites };
 

@@ -36,8 +36,8 @@ export function ImportDialog({
     case "keyMismatch":
       return (
         <Dialog
-          title={t("keyMismatch.title")}
-          message={t("keyMismatch.message", { count: prompt.differences.length })}
+          title={t("keyMismatch.title", { count: prompt.differences.length })}
+          message={t("keyMismatch.message")}
           actions={[
             cancelAction,
             { label: t("keyMismatch.confirm"), tone: "green", onPress: onConfirmKey },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { CHOICE_LETTERS } from "../../domain/quiz/questionBank";
 import { colors, palettes, radii, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
-import { Feedback } from "../Feedback";
 
 function KeyLetter({ source, letter, tone }) {
   const palette = palettes[tone];
@@ -26,30 +25,27 @@ export function KeyDifferenceList({ differences }) {
   const { t } = useTranslation("resultsFile");
 
   return (
-    <>
-      <Feedback kind="info" message={t("keyMismatch.scoring")} />
-      <View style={styles.list}>
-        {differences.map(({ questionIndex, fileChoiceIndex, correctIndex }) => {
-          const questionNumber = questionIndex + 1;
-          const fileLetter = CHOICE_LETTERS[fileChoiceIndex];
-          const quizLetter = CHOICE_LETTERS[correctIndex];
-          return (
-            <View
-              key={questionIndex}
-              accessible
-              aria-label={t("keyMismatch.difference", { questionNumber, fileLetter, quizLetter })}
-              style={styles.item}
-            >
-              <AppText variant="label" align="center">
-                {t("keyMismatch.question", { questionNumber })}
-              </AppText>
-              <KeyLetter source={t("keyMismatch.file")} letter={fileLetter} tone="red" />
-              <KeyLetter source={t("keyMismatch.quiz")} letter={quizLetter} tone="green" />
-            </View>
-          );
-        })}
-      </View>
-    </>
+    <View style={styles.list}>
+      {differences.map(({ questionIndex, fileChoiceIndex, correctIndex }) => {
+        const questionNumber = questionIndex + 1;
+        const fileLetter = CHOICE_LETTERS[fileChoiceIndex];
+        const quizLetter = CHOICE_LETTERS[correctIndex];
+        return (
+          <View
+            key={questionIndex}
+            accessible
+            aria-label={t("keyMismatch.difference", { questionNumber, fileLetter, quizLetter })}
+            style={styles.item}
+          >
+            <AppText variant="label" align="center">
+              {t("keyMismatch.question", { questionNumber })}
+            </AppText>
+            <KeyLetter source={t("keyMismatch.file")} letter={fileLetter} tone="red" />
+            <KeyLetter source={t("keyMismatch.quiz")} letter={quizLetter} tone="green" />
+          </View>
+        );
+      })}
+    </View>
   );
 }
 

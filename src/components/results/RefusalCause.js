@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { formatColumnName } from "../../domain/results/formatColumnName";
+import { palettes, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
 import { Feedback } from "../Feedback";
 import { SampleTable } from "./SampleTable";
@@ -21,10 +23,22 @@ export function RefusalCause({ error, areNamesHidden }) {
         title={t(`refusal.${error.code}.cause`, { ...numbers, columnName })}
         message={t(`refusal.${error.code}.advice`)}
       >
-        {value && !areNamesHidden && <UserTextList texts={[value]} tone="red" />}
+        {value && !areNamesHidden && (
+          <View style={styles.valueRow}>
+            <AppText size={16} color={palettes.red.text}>
+              {t("refusal.cellValue")}
+            </AppText>
+            <UserTextList texts={[value]} tone="red" style={styles.value} />
+          </View>
+        )}
       </Feedback>
       {CODES_WITH_SAMPLE.includes(error.code) && <SampleTable />}
       <AppText variant="secondary">{t("refusal.nothingSaved")}</AppText>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  valueRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  value: { flex: 1 },
+});

@@ -10,11 +10,11 @@ import { SampleTable } from "./SampleTable";
 const SCORING_APP_NAMES = ["QCMCam 1", "QCMCam 2", "Plickers", "ZipGrade"];
 
 /** A card with the supported scoring apps and an accepted file. */
-export function ResultsFileHelp({ style }) {
+export function ResultsFileHelp() {
   const { t } = useTranslation("resultsFile");
 
   return (
-    <Card title={t("help.title")} style={style}>
+    <Card title={t("help.title")} style={styles.card}>
       <AppText weight="bold">{t("help.apps")}</AppText>
       <View style={styles.apps}>
         {SCORING_APP_NAMES.map((appName) => (
@@ -29,5 +29,6 @@ export function ResultsFileHelp({ style }) {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   apps: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

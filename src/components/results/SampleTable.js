@@ -46,12 +46,13 @@ export function SampleTable() {
 
 const styles = StyleSheet.create({
   table: {
+    flexGrow: 1,
     overflow: "hidden",
     borderRadius: radii.cell,
     borderWidth: 2,
     borderColor: colors.border,
   },
-  row: { flexDirection: "row", height: 34 },
+  row: { flexGrow: 1, flexDirection: "row", minHeight: 34 },
   headerRow: { backgroundColor: palettes.green.tint },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
   nameCell: { width: "24%", justifyContent: "center", paddingLeft: spacing.sm },

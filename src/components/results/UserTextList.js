@@ -4,11 +4,11 @@ import { colors, palettes, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
 
 /** Shows distinct `texts` that come from a file, each truncated to one line. */
-export function UserTextList({ texts, tone = "neutral" }) {
+export function UserTextList({ texts, tone = "neutral", style }) {
   const palette = palettes[tone];
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, style]}>
       {texts.map((text) => (
         <View key={text} style={[styles.item, { borderColor: palette.border }]}>
           <AppText
