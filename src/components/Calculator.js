@@ -18,8 +18,17 @@ import { SplitLayout } from "./SplitLayout";
  * - `renderResult(values)` is called only while the fields hold the calculated values.
  * - `placeholder`: the props of CalculatorPlaceholder, shown the rest of the time.
  * - `header` is shown above the fields, and `renderNote(fields)` below them.
+ * - `secondaryAction`: the props of a second Button, whose `onPress(values)` shows no result.
  */
-export function Calculator({ fields, tone, header, placeholder, renderNote, renderResult }) {
+export function Calculator({
+  fields,
+  tone,
+  header,
+  placeholder,
+  secondaryAction,
+  renderNote,
+  renderResult,
+}) {
   const { t } = useTranslation();
   const { isWide, isShort } = useLayout();
   const entry = useNumberEntry(fields);
@@ -33,6 +42,11 @@ export function Calculator({ fields, tone, header, placeholder, renderNote, rend
     if (values === null) return;
     if (!isResultCurrent) setCalculatedValues(values);
     Keyboard.dismiss();
+  }
+
+  function handleSecondaryAction() {
+    Keyboard.dismiss();
+    secondaryAction.onPress(values);
   }
 
   function handleSelectExample(example) {
@@ -54,13 +68,24 @@ export function Calculator({ fields, tone, header, placeholder, renderNote, rend
           />
         ))}
         <Keypad onKeyPress={pressKey} />
-        <Button
-          label={t("actions.calculate")}
-          icon="arrow-forward"
-          tone={tone}
-          disabled={values === null}
-          onPress={handleCalculate}
-        />
+        <View style={[styles.actions, !isWide && styles.compactActions]}>
+          <Button
+            label={t("actions.calculate")}
+            icon="arrow-forward"
+            tone={tone}
+            disabled={values === null}
+            onPress={handleCalculate}
+            style={styles.action}
+          />
+          {secondaryAction && (
+            <Button
+              {...secondaryAction}
+              disabled={values === null}
+              onPress={handleSecondaryAction}
+              style={styles.action}
+            />
+          )}
+        </View>
       </View>
       {renderNote?.(entry.fields)}
     </>
@@ -94,4 +119,7 @@ const styles = StyleSheet.create({
   inputColumn: { flexGrow: 1, gap: spacing.md },
   inputRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   rowField: { flex: 1 },
+  actions: { gap: spacing.sm },
+  compactActions: { flexDirection: "row", flexWrap: "wrap" },
+  action: { flexGrow: 1 },
 });

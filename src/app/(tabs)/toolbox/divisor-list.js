@@ -1,0 +1,1 @@
+export { DivisorListScreen as default } from "../../../screens/toolbox/DivisorListScreen";

@@ -1,0 +1,1 @@
+export { DivisorsScreen as default } from "../../../screens/toolbox/DivisorsScreen";

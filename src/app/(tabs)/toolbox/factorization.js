@@ -1,0 +1,1 @@
+export { FactorizationScreen as default } from "../../../screens/toolbox/FactorizationScreen";

@@ -1,0 +1,1 @@
+export { PrimesScreen as default } from "../../../screens/toolbox/PrimesScreen";

@@ -1,0 +1,1 @@
+export { TwoIntegersScreen as default } from "../../../screens/toolbox/TwoIntegersScreen";

@@ -1,0 +1,1 @@
+export { StepByStepScreen as default } from "../../screens/toolbox/StepByStepScreen";

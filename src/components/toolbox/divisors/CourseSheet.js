@@ -1,0 +1,117 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, radii, spacing } from "../../../helpers/theme";
+import { useLayout } from "../../../hooks/useLayout";
+import { AppText } from "../../AppText";
+import { Button } from "../../Button";
+import { CourseCard } from "./CourseCard";
+
+const MAX_SHEET_WIDTH = 900;
+
+// The library's backdrop, background and handle expose English labels to screen readers.
+function Backdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      style={[backdropProps.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+function ModalContainer({ children }) {
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** The course card in a bottom sheet, which opens on mount and calls `onClose` once dismissed. */
+export function CourseSheet({ onClose }) {
+  const { t } = useTranslation("toolbox");
+  const insets = useSafeAreaInsets();
+  const { width } = useLayout();
+  const sheetRef = useRef(null);
+  const dismissSheet = () => sheetRef.current.dismiss();
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2);
+
+  useEffect(() => {
+    sheetRef.current.present();
+  }, []);
+  // Android's back button dismisses the sheet instead of leaving the screen.
+  usePreventRemove(true, dismissSheet);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // An accessible sheet would be a single element that hides its content from screen readers.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t("course.title")}
+      topInset={insets.top + spacing.sm}
+      containerComponent={ModalContainer}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal }}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView>
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <View style={styles.header}>
+            <AppText variant="title" role="heading" size={24} style={styles.title}>
+              {t("course.title")}
+            </AppText>
+            <Button
+              isIconOnly
+              icon="close"
+              label={t("common:actions.close")}
+              onPress={dismissSheet}
+            />
+          </View>
+          <CourseCard />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.overlay },
+  background: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    pointerEvents: "none",
+  },
+  handle: {
+    alignSelf: "center",
+    width: 48,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1 },
+});
