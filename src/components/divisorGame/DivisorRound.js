@@ -6,7 +6,6 @@ import {
   createDivisorGame,
   reduceDivisorGame,
 } from "../../domain/games/divisorGame";
-import { computeStarCount } from "../../domain/games/stars";
 import { useRoundSounds, useSaveScore } from "../../hooks/useGameRound";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { AnswerReview } from "../games/AnswerReview";
@@ -40,7 +39,7 @@ export function DivisorRound({ round, settings, onPlayAgain }) {
         settings={settings}
         score={score}
         maxScore={QUESTION_COUNT}
-        starCount={computeStarCount(score, QUESTION_COUNT)}
+        targetScore={QUESTION_COUNT}
         onPlayAgain={onPlayAgain}
       >
         <AnswerReview

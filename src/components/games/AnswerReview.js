@@ -47,7 +47,7 @@ export function AnswerReview({ answers, renderExplanation }) {
         <Card title={t("review.mistakes")} entryIndex={1} style={styles.growingCard}>
           {wrongAnswers.map((answer) => (
             <View key={answer.number} style={styles.mistake}>
-              <NumberTile label={formatInteger(answer.number)} tone="red" size={isWide ? 58 : 46} />
+              <NumberTile label={formatInteger(answer.number)} tone="red" size={isWide ? 64 : 46} />
               <View style={styles.explanation}>{renderExplanation(answer)}</View>
             </View>
           ))}
@@ -57,7 +57,12 @@ export function AnswerReview({ answers, renderExplanation }) {
         <Card title={t("review.correct")} entryIndex={2}>
           <View style={styles.tiles}>
             {correctNumbers.map((number) => (
-              <NumberTile key={number} label={formatInteger(number)} tone="green" />
+              <NumberTile
+                key={number}
+                label={formatInteger(number)}
+                tone="green"
+                size={isWide ? 52 : 44}
+              />
             ))}
           </View>
         </Card>

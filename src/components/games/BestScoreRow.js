@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   stars: { flexDirection: "row", gap: 2 },
-  score: { minWidth: 72 },
+  score: { minWidth: 76 },
 });

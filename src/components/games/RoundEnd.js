@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { computeStarCount, countPointsToNextStar } from "../../domain/games/stars";
 import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useSettingsLabel } from "../../hooks/useSettingsLabel";
 import { EndLayout } from "../score/EndLayout";
@@ -8,13 +9,27 @@ import { ScorePanel } from "../score/ScorePanel";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
 
-/** The end screen of `round`, from `useGameRound`. `children` are the details, and `scoreProps` go to ScorePanel. */
-export function RoundEnd({ round, settings, onPlayAgain, children, ...scoreProps }) {
+/**
+ * The end screen of `round`, from `useGameRound`, with `children` as its details. Stars are counted
+ * against `targetScore`. `maxScore` and `caption` are optional.
+ */
+export function RoundEnd({
+  round,
+  settings,
+  score,
+  targetScore,
+  maxScore,
+  caption,
+  onPlayAgain,
+  children,
+}) {
   const { t } = useTranslation("games");
   const router = useRouter();
   const getSettingsLabel = useSettingsLabel();
   const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
   const handleExit = useDoubleTapGuard(() => router.dismissTo("/games"));
+  const missingPointCount = countPointsToNextStar(score, targetScore);
+  const goal = missingPointCount === null ? null : t("stars.next", { count: missingPointCount });
 
   return (
     <Screen isFullScreen>
@@ -26,7 +41,10 @@ export function RoundEnd({ round, settings, onPlayAgain, children, ...scoreProps
       <EndLayout
         summary={
           <ScorePanel
-            {...scoreProps}
+            score={score}
+            maxScore={maxScore}
+            starCount={computeStarCount(score, targetScore)}
+            caption={[caption, goal].filter(Boolean).join("\n")}
             previousBestScore={round.previousBestScore}
             seed={round.seed}
           />

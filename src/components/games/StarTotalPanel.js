@@ -9,46 +9,50 @@ import { Button } from "../Button";
 import { HeroPanel } from "../HeroPanel";
 import { PodiumIllustration } from "./PodiumIllustration";
 
-/** The stars earned in all games, with the link to the Best scores screen. */
-export function StarTotalPanel({ starCount, maxStarCount }) {
+/**
+ * The stars earned in all games, with the link to the Best scores screen. It is a full-width row if
+ * `isBanner`, and otherwise a cell of a CardGrid.
+ */
+export function StarTotalPanel({ starCount, maxStarCount, isBanner }) {
   const { t } = useTranslation("games");
   const router = useRouter();
-  const { isWide, isLandscape } = useLayout();
-  const hasIllustration = isWide || isLandscape;
+  const { isWide } = useLayout();
 
   return (
-    <HeroPanel style={styles.panel}>
-      <View style={styles.texts}>
+    <HeroPanel style={isBanner ? styles.banner : styles.cell}>
+      {isWide && (
+        <View aria-hidden style={isBanner ? styles.bannerIllustration : styles.cellIllustration}>
+          <PodiumIllustration height={isBanner ? 176 : 150} />
+        </View>
+      )}
+      <View style={[styles.texts, isBanner && styles.bannerTexts]}>
         <AppText variant="label" color={colors.heroTextSecondary}>
           {t("stars.label")}
         </AppText>
-        <AppText variant="title" role="heading" size={isWide ? 38 : 26} color={colors.heroText}>
+        <AppText variant="title" role="heading" size={isBanner ? 38 : 26} color={colors.heroText}>
           {starCount === 0 ? t("stars.none") : t("stars.total", { count: starCount, maxStarCount })}
         </AppText>
-        <AppText size={isWide ? 17 : 15} color={colors.heroTextSecondary}>
+        <AppText size={isBanner ? 17 : 15} color={colors.heroTextSecondary}>
           {t("stars.description")}
         </AppText>
         <Button
           label={t("bestScores.title")}
           icon="trophy"
           tone="yellow"
-          style={[styles.button, hasIllustration && styles.inlineButton]}
+          style={styles.button}
           onPress={() => router.navigate("/games/best-scores")}
         />
       </View>
-      {hasIllustration && (
-        <View aria-hidden style={styles.illustration}>
-          <PodiumIllustration height={isWide && isLandscape ? 176 : 130} />
-        </View>
-      )}
     </HeroPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: "row", alignItems: "center" },
-  texts: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
+  banner: { flexDirection: "row-reverse", alignItems: "center" },
+  bannerIllustration: { paddingHorizontal: spacing.xl },
+  bannerTexts: { flex: 1, alignItems: "flex-start" },
+  cell: { flexGrow: 1 },
+  cellIllustration: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  texts: { gap: spacing.xs },
   button: { marginTop: spacing.sm },
-  inlineButton: { alignSelf: "flex-start" },
-  illustration: { paddingHorizontal: spacing.xl },
 });

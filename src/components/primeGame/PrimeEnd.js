@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { isPrime } from "../../domain/arithmetic/primes";
 import { countCorrectAnswers } from "../../domain/games/answers";
 import { computePrimeScore, getPrimeTargetScore } from "../../domain/games/primeGame";
-import { computeStarCount } from "../../domain/games/stars";
 import { usePrimalityText } from "../../hooks/usePrimalityText";
 import { AnswerReview } from "../games/AnswerReview";
 import { Explanation } from "../games/Explanation";
@@ -34,7 +33,7 @@ export function PrimeEnd({ round, settings, answers, onPlayAgain }) {
       round={round}
       settings={settings}
       score={score}
-      starCount={computeStarCount(score, getPrimeTargetScore(settings))}
+      targetScore={getPrimeTargetScore(settings)}
       caption={counts.join(" · ")}
       onPlayAgain={onPlayAgain}
     >

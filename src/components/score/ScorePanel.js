@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { isNewBestScore } from "../../domain/games/stars";
 import { formatSeed } from "../../domain/seed";
+import { fitFontSize } from "../../helpers/fitFontSize";
 import { colors, spacing } from "../../helpers/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useLayout } from "../../hooks/useLayout";
@@ -13,8 +14,10 @@ import { Confetti } from "./Confetti";
 import { CountingScore } from "./CountingScore";
 import { Stars } from "./Stars";
 
+/** The screen margins and panel padding beside the score. */
+const HORIZONTAL_MARGIN = 80;
 const SIZES = {
-  wide: { star: 96, score: 84 },
+  wide: { star: 130, score: 120 },
   compact: { star: 60, score: 60 },
   short: { star: 40, score: 44 },
 };
@@ -41,17 +44,21 @@ export function ScorePanel({
   const sizes = getSizes(layout);
   const isNewBest = isNewBestScore(score, previousBestScore);
   const suffix = maxScore === undefined ? "" : ` / ${maxScore}`;
+  const paneWidth = layout.isLandscape ? layout.width / 2 : layout.width;
+  const scoreSize = fitFontSize(`${score}${suffix}`, paneWidth - HORIZONTAL_MARGIN, sizes.score);
   const bestLabel = isNewBest
     ? t("score.newBest")
     : t("score.bestValue", { score: previousBestScore ?? score });
   useAnnouncement(`${t("score.label")} ${score}${suffix}. ${bestLabel}`);
 
   return (
-    <HeroPanel style={[styles.panel, layout.isShort && styles.shortPanel]}>
+    <HeroPanel
+      style={[styles.panel, layout.isWide && styles.widePanel, layout.isShort && styles.shortPanel]}
+    >
       {isNewBest && <Confetti />}
       <Stars starCount={starCount} size={sizes.star} />
-      <CountingScore score={score} suffix={suffix} size={sizes.score} />
-      {caption && (
+      <CountingScore score={score} suffix={suffix} size={scoreSize} />
+      {Boolean(caption) && (
         <AppText size={layout.isWide ? 19 : 15} color={colors.heroTextSecondary} align="center">
           {caption}
         </AppText>
@@ -68,6 +75,7 @@ export function ScorePanel({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  widePanel: { paddingVertical: 48, gap: spacing.md },
   shortPanel: { padding: spacing.lg, gap: spacing.xs },
   chips: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
 });

@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next";
 import { GameSetup } from "../../components/games/GameSetup";
 import { SetupOptions } from "../../components/score/SetupOptions";
 import { DIVISOR_GAME_MODES } from "../../domain/games/divisorGame";
-
-const MODE_ICONS = { tables: "grid", rules: "search" };
+import { useLayout } from "../../hooks/useLayout";
 
 export function DivisorSetupScreen() {
   const { t } = useTranslation("divisorGame");
+  const { isWide } = useLayout();
   const [mode, setMode] = useState(DIVISOR_GAME_MODES[0]);
   const options = DIVISOR_GAME_MODES.map((value) => ({
     value,
     label: t(`modes.${value}.label`),
     description: t(`modes.${value}.description`),
-    icon: MODE_ICONS[value],
+    example: t(`modes.${value}.example`),
   }));
 
   return (
@@ -30,6 +30,7 @@ export function DivisorSetupScreen() {
         options={options}
         value={mode}
         tone="purple"
+        isStacked={isWide}
         onChange={setMode}
       />
     </GameSetup>

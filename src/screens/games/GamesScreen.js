@@ -14,20 +14,29 @@ import { useLayout } from "../../hooks/useLayout";
 
 export function GamesScreen() {
   const { t } = useTranslation("games");
-  const { isWide, isShort } = useLayout();
+  const { isWide, isLandscape } = useLayout();
   const rows = listBestScoreRows(useSelector(selectBestGameScores));
-  const compactColumnCount = isShort ? 2 : 1;
+  const hasSingleRow = isWide && isLandscape;
+  const cards = Object.keys(GAME_CATALOG).map((game) => (
+    <GameCard key={game} game={game} highestRow={findHighestRow(rows, game)} />
+  ));
+  const panel = <StarTotalPanel {...countStars(rows)} isBanner={hasSingleRow} />;
 
   return (
     <Screen>
       <ScreenHeader navigation="none" title={t("common:tabs.games")} subtitle={t("subtitle")} />
       <ScrollArea>
-        <CardGrid columnCount={isWide ? 3 : compactColumnCount}>
-          {Object.keys(GAME_CATALOG).map((game) => (
-            <GameCard key={game} game={game} highestRow={findHighestRow(rows, game)} />
-          ))}
-        </CardGrid>
-        <StarTotalPanel {...countStars(rows)} />
+        {hasSingleRow ? (
+          <>
+            <CardGrid columnCount={3}>{cards}</CardGrid>
+            {panel}
+          </>
+        ) : (
+          <CardGrid columnCount={isWide || isLandscape ? 2 : 1}>
+            {cards}
+            {panel}
+          </CardGrid>
+        )}
       </ScrollArea>
     </Screen>
   );
