@@ -126,11 +126,18 @@ module.exports = [
     maxNumber: 10000,
     run: (driver) => answerPrimes(driver, [true, true, false]),
   }),
-  createPrimeState("paused", {
+  createPrimeState("quit-confirmation", {
     run: async (driver) => {
       await answerPrimes(driver, [true]);
       await driver.press(driver.t("actions.close"));
     },
+  }),
+  createPrimeState("paused", {
+    run: ({ page }) =>
+      page.evaluate(() => {
+        Object.defineProperty(document, "visibilityState", { value: "hidden" });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }),
   }),
   createPrimeState("time-up", { run: ({ page }) => page.clock.fastForward(32000) }),
   createPrimeState("end", {

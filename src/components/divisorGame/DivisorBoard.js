@@ -30,16 +30,29 @@ function Question({ number, answer, mode }) {
   );
 }
 
-function NextButton({ isLast, onPress }) {
+function ValidateButton({ disabled, dispatch }) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      label={t("actions.validate")}
+      icon="checkmark"
+      tone="purple"
+      disabled={disabled}
+      onPress={() => dispatch({ type: "validated" })}
+    />
+  );
+}
+
+function NextButton({ isLast, dispatch }) {
   const { t } = useTranslation("divisorGame");
-  const handlePress = useDoubleTapGuard(onPress);
+  const handlePress = useDoubleTapGuard(() => dispatch({ type: "advanced" }));
   const label = t(isLast ? "showScore" : "next");
   return <Button label={label} icon="arrow-forward" tone="green" onPress={handlePress} />;
 }
 
 /** The question and its candidates. `dispatch` receives the events of `reduceDivisorGame`. */
 export function DivisorBoard({ game, mode, dispatch }) {
-  const { t } = useTranslation();
   const { isLandscape } = useLayout();
   const playSound = usePlaySound();
   const { numbers, answers, questionIndex, status, selection } = game;
@@ -57,18 +70,9 @@ export function DivisorBoard({ game, mode, dispatch }) {
       <View style={[styles.controls, isLandscape ? styles.flexible : styles.portraitControls]}>
         <CandidateGrid game={game} hasNoneChoice={mode === "rules"} onToggle={handleToggle} />
         {status === "selecting" ? (
-          <Button
-            label={t("actions.validate")}
-            icon="checkmark"
-            tone="purple"
-            disabled={selection === null}
-            onPress={() => dispatch({ type: "validated" })}
-          />
+          <ValidateButton disabled={selection === null} dispatch={dispatch} />
         ) : (
-          <NextButton
-            isLast={answers.length === QUESTION_COUNT}
-            onPress={() => dispatch({ type: "advanced" })}
-          />
+          <NextButton isLast={answers.length === QUESTION_COUNT} dispatch={dispatch} />
         )}
       </View>
     </View>

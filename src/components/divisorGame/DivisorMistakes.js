@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { divideWithRemainder } from "../../domain/arithmetic/divisors";
+import { spacing } from "../../helpers/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuleExplanation } from "../../hooks/useRuleExplanation";
 import { Explanation } from "../games/Explanation";
@@ -11,16 +13,24 @@ export function DivisorMistakes({ answer: { number, mistakes }, mode, color }) {
   const { formatDivision } = useFormat();
   const explainRule = useRuleExplanation();
 
-  return mistakes.map(({ candidate, kind }) => (
-    <Explanation
-      key={candidate}
-      title={t(`mistakes.${kind}`, { candidate })}
-      reason={
-        mode === "rules"
-          ? explainRule(number, candidate)
-          : formatDivision(divideWithRemainder(number, candidate))
-      }
-      color={color}
-    />
-  ));
+  return (
+    <View style={styles.list}>
+      {mistakes.map(({ candidate, kind }) => (
+        <Explanation
+          key={candidate}
+          title={t(`mistakes.${kind}`, { candidate })}
+          reason={
+            mode === "rules"
+              ? explainRule(number, candidate)
+              : formatDivision(divideWithRemainder(number, candidate))
+          }
+          color={color}
+        />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xs },
+});

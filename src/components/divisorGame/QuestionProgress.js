@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { countCorrectAnswers } from "../../domain/games/answers";
 import { QUESTION_COUNT } from "../../domain/games/divisorGame";
 import { colors, palettes, radii, spacing } from "../../helpers/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Chip } from "../Chip";
 
@@ -15,6 +16,7 @@ function getSegmentColor(answer, isCurrent) {
 /** The header content of a divisor game: one segment per question, and the score. */
 export function QuestionProgress({ questionIndex, answers }) {
   const { t } = useTranslation("divisorGame");
+  const { isWide } = useLayout();
 
   return (
     <>
@@ -35,6 +37,7 @@ export function QuestionProgress({ questionIndex, answers }) {
         </View>
       </View>
       <Chip
+        isLarge={isWide}
         icon="star"
         tone="purple"
         label={t("points", { count: countCorrectAnswers(answers) })}

@@ -38,6 +38,9 @@ export function AnswerReview({ answers, renderExplanation }) {
   const { formatInteger } = useFormat();
   const { isWide } = useLayout();
   const { wrongAnswers, correctNumbers } = summarizeAnswers(answers);
+  const tileSize = isWide ? 64 : 46;
+  const hasLongNumber = wrongAnswers.some(({ number }) => number >= 100);
+  const tileStyle = hasLongNumber && { minWidth: tileSize * 2 };
 
   return (
     <>
@@ -47,7 +50,12 @@ export function AnswerReview({ answers, renderExplanation }) {
         <Card title={t("review.mistakes")} entryIndex={1} style={styles.growingCard}>
           {wrongAnswers.map((answer) => (
             <View key={answer.number} style={styles.mistake}>
-              <NumberTile label={formatInteger(answer.number)} tone="red" size={isWide ? 64 : 46} />
+              <NumberTile
+                label={formatInteger(answer.number)}
+                tone="red"
+                size={tileSize}
+                style={tileStyle}
+              />
               <View style={styles.explanation}>{renderExplanation(answer)}</View>
             </View>
           ))}
@@ -74,6 +82,6 @@ export function AnswerReview({ answers, renderExplanation }) {
 const styles = StyleSheet.create({
   growingCard: { flexGrow: 1 },
   mistake: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  explanation: { flex: 1, alignSelf: "center", gap: spacing.xs },
+  explanation: { flex: 1, alignSelf: "center" },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

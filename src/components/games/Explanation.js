@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
@@ -8,13 +8,15 @@ export function Explanation({ title, reason, color }) {
   const { isWide } = useLayout();
 
   return (
-    <View accessible>
-      <AppText weight="extraBold" size={isWide ? 20 : 17} color={color}>
+    <View accessible style={styles.explanation}>
+      <AppText weight="extraBold" size={isWide ? 18 : 16} color={color}>
         {title}
       </AppText>
-      <AppText variant="secondary" size={isWide ? 18 : 15} color={color}>
+      <AppText variant="secondary" size={isWide ? 17 : 15} color={color}>
         {reason}
       </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { flexShrink: 1, minWidth: "42%" } });

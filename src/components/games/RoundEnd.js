@@ -1,8 +1,8 @@
-import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { computeStarCount, countPointsToNextStar } from "../../domain/games/stars";
 import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
+import { useExitToGames } from "../../hooks/useExitToGames";
 import { useSettingsLabel } from "../../hooks/useSettingsLabel";
 import { EndLayout } from "../score/EndLayout";
 import { ScorePanel } from "../score/ScorePanel";
@@ -24,10 +24,9 @@ export function RoundEnd({
   children,
 }) {
   const { t } = useTranslation("games");
-  const router = useRouter();
   const getSettingsLabel = useSettingsLabel();
   const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
-  const handleExit = useDoubleTapGuard(() => router.dismissTo("/games"));
+  const handleExit = useDoubleTapGuard(useExitToGames());
   const missingPointCount = countPointsToNextStar(score, targetScore);
   const goal = missingPointCount === null ? null : t("stars.next", { count: missingPointCount });
 

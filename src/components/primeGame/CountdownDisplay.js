@@ -12,6 +12,7 @@ import Animated, {
 import { getRemainingMs, isCountdownRunning } from "../../domain/games/countdown";
 import { colors, palettes, radii } from "../../helpers/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useLayout } from "../../hooks/useLayout";
 import { Chip } from "../Chip";
 
 const WARNING_SECONDS = 5;
@@ -65,6 +66,7 @@ function CountdownBar({ countdown, durationSeconds, tone }) {
 /** A bar that empties on the UI thread, and the seconds left, which render once a second. */
 export function CountdownDisplay({ countdown, durationSeconds }) {
   const { t } = useTranslation("primeGame");
+  const { isWide } = useLayout();
   const seconds = useRemainingSeconds(countdown, durationSeconds);
   const tone = seconds <= WARNING_SECONDS ? "orange" : "purple";
   useAnnouncement(seconds === WARNING_SECONDS ? t("timeWarning", { seconds }) : "");
@@ -76,7 +78,8 @@ export function CountdownDisplay({ countdown, durationSeconds }) {
         icon="timer-outline"
         tone={tone}
         label={t("seconds", { seconds })}
-        style={styles.chip}
+        isLarge={isWide}
+        style={[styles.chip, isWide && styles.wideChip]}
       />
     </>
   );
@@ -92,4 +95,5 @@ const styles = StyleSheet.create({
   },
   fill: { height: "100%", borderRadius: radii.pill, transformOrigin: "left" },
   chip: { minWidth: 84, justifyContent: "center" },
+  wideChip: { minWidth: 112 },
 });

@@ -1,7 +1,6 @@
-import { useEffect, useState } from "react";
-
 import { computePrimeScore } from "../../domain/games/primeGame";
 import { useRoundSounds, useSaveScore } from "../../hooks/useGameRound";
+import { useHasElapsed } from "../../hooks/useHasElapsed";
 import { usePrimeGame } from "../../hooks/usePrimeGame";
 import { LeaveDialog } from "../LeaveDialog";
 import { Screen } from "../Screen";
@@ -19,17 +18,11 @@ export function PrimeRound({ round, settings, onPlayAgain }) {
     ...settings,
     seed: round.drawSeed,
   });
-  const [isEndShown, setIsEndShown] = useState(false);
   const { answers, countdown } = game;
   const isOver = game.status === "over";
+  const isEndShown = useHasElapsed(END_DELAY_MS, isOver);
   useSaveScore(round, isOver ? computePrimeScore(answers) : null);
   useRoundSounds(answers.at(-1), isOver);
-
-  useEffect(() => {
-    if (!isOver) return undefined;
-    const timeoutId = setTimeout(() => setIsEndShown(true), END_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isOver]);
 
   if (isEndShown) {
     return (

@@ -19,7 +19,7 @@ const HORIZONTAL_MARGIN = 80;
 const SIZES = {
   wide: { star: 130, score: 120 },
   compact: { star: 60, score: 60 },
-  short: { star: 40, score: 44 },
+  short: { star: 40, score: 40 },
 };
 
 function getSizes({ isWide, isShort }) {
@@ -56,17 +56,29 @@ export function ScorePanel({
       style={[styles.panel, layout.isWide && styles.widePanel, layout.isShort && styles.shortPanel]}
     >
       {isNewBest && <Confetti />}
-      <Stars starCount={starCount} size={sizes.star} />
-      <CountingScore score={score} suffix={suffix} size={scoreSize} />
+      <View style={[styles.result, layout.isShort && styles.shortResult]}>
+        <Stars starCount={starCount} size={sizes.star} />
+        <CountingScore score={score} suffix={suffix} size={scoreSize} />
+      </View>
       {Boolean(caption) && (
         <AppText size={layout.isWide ? 19 : 15} color={colors.heroTextSecondary} align="center">
           {caption}
         </AppText>
       )}
       <View style={styles.chips}>
-        <Chip icon="trophy" tone={isNewBest ? "yellow" : "green"} label={bestLabel} />
+        <Chip
+          isLarge={layout.isWide}
+          icon="trophy"
+          tone={isNewBest ? "yellow" : "green"}
+          label={bestLabel}
+        />
         {seed !== null && (
-          <Chip icon="people" tone="blue" label={t("seed.value", { seed: formatSeed(seed) })} />
+          <Chip
+            isLarge={layout.isWide}
+            icon="people"
+            tone="blue"
+            label={t("seed.value", { seed: formatSeed(seed) })}
+          />
         )}
       </View>
     </HeroPanel>
@@ -77,5 +89,12 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   widePanel: { paddingVertical: 48, gap: spacing.md },
   shortPanel: { padding: spacing.lg, gap: spacing.xs },
+  result: { alignItems: "center", gap: spacing.sm },
+  shortResult: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.md,
+  },
   chips: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
 });

@@ -14,7 +14,7 @@ import { useLayout } from "../../hooks/useLayout";
 
 export function GamesScreen() {
   const { t } = useTranslation("games");
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isShort, isLandscape } = useLayout();
   const rows = listBestScoreRows(useSelector(selectBestGameScores));
   const hasSingleRow = isWide && isLandscape;
   const cards = Object.keys(GAME_CATALOG).map((game) => (
@@ -24,7 +24,11 @@ export function GamesScreen() {
 
   return (
     <Screen>
-      <ScreenHeader navigation="none" title={t("common:tabs.games")} subtitle={t("subtitle")} />
+      <ScreenHeader
+        navigation="none"
+        title={t("common:tabs.games")}
+        subtitle={isShort ? undefined : t("subtitle")}
+      />
       <ScrollArea>
         {hasSingleRow ? (
           <>
@@ -32,7 +36,7 @@ export function GamesScreen() {
             {panel}
           </>
         ) : (
-          <CardGrid columnCount={isWide || isLandscape ? 2 : 1}>
+          <CardGrid columnCount={isWide || isShort ? 2 : 1}>
             {cards}
             {panel}
           </CardGrid>

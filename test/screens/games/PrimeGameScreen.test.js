@@ -267,6 +267,15 @@ describe("the end of a game", () => {
     expect(router.canDismiss()).toBe(false);
   });
 
+  test("Back to games works after a direct link", async () => {
+    await startGame();
+    await waitForPrimeEnd();
+
+    await pressAfterDelay("Back to games");
+
+    expect(screen).toHavePathname("/games");
+  });
+
   test("an abandoned game is not saved", async () => {
     const { storage } = await startGame();
     await answerCorrectly();
