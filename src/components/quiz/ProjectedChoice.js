@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CHOICE_LETTERS } from "../../domain/quiz/questionBank";
-import { colors, palettes, spacing } from "../../helpers/theme";
+import { colors, palettes, radii, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
@@ -33,7 +33,14 @@ export function ProjectedChoice({ choiceIndex, text, status, metrics, children }
         aria-label={t(isCorrect ? "correctChoice" : "choice", { letter, text })}
         style={[styles.content, { gap: badgeSize * 0.27 }]}
       >
-        <ChoiceBadge choiceIndex={choiceIndex} size={badgeSize} tone={badgeTone} />
+        <View>
+          <ChoiceBadge choiceIndex={choiceIndex} size={badgeSize} tone={badgeTone} />
+          {isCorrect && (
+            <View style={[styles.checkmark, { right: -badgeSize * 0.18, top: -badgeSize * 0.12 }]}>
+              <Icon name="checkmark-circle" size={badgeSize * 0.45} color={textColor} />
+            </View>
+          )}
+        </View>
         <AppText
           variant="title"
           weight="extraBold"
@@ -44,7 +51,6 @@ export function ProjectedChoice({ choiceIndex, text, status, metrics, children }
         >
           {text}
         </AppText>
-        {isCorrect && <Icon name="checkmark-circle" size={choiceSize * 1.2} color={textColor} />}
       </View>
       {children}
     </Card>
@@ -55,4 +61,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
   content: { flex: 1, flexDirection: "row", alignItems: "center" },
   text: { flex: 1 },
+  checkmark: { position: "absolute", borderRadius: radii.pill, backgroundColor: colors.surface },
 });

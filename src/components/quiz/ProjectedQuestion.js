@@ -15,12 +15,12 @@ const MIN_PROJECTED_SIZE = 36;
 const REFERENCE_WINDOW = { longSide: 1180, shortSide: 820 };
 
 /** In a wide window, text is fitted to the window so that the whole question shows at once. */
-function getMetrics({ width, height, isWide, isShort }) {
+function getMetrics({ width, height, isWide, isShort }, isAnswerShown) {
   if (!isWide) {
     return {
       promptSize: isShort ? 23 : 26,
       explanationSize: 17,
-      choiceSize: isShort ? 19 : 21,
+      choiceSize: isShort ? 18 : 21,
       badgeSize: isShort ? 36 : 48,
       choicePadding: isShort ? spacing.xs : spacing.md,
       gap: isShort ? 6 : spacing.sm,
@@ -33,7 +33,7 @@ function getMetrics({ width, height, isWide, isShort }) {
   );
   const scaleText = (size) => Math.max(MIN_PROJECTED_SIZE, Math.round(size * scale));
   return {
-    promptSize: scaleText(52),
+    promptSize: scaleText(isAnswerShown ? 44 : 52),
     explanationSize: scaleText(36),
     choiceSize: scaleText(40),
     badgeSize: Math.round(88 * scale),
@@ -52,7 +52,7 @@ export function ProjectedQuestion({ question, isAnswerShown = false, renderChoic
   const scrollRef = useRef(null);
   const getQuestionText = useQuestionText();
   const { prompt, choices, explanation } = getQuestionText(question);
-  const metrics = getMetrics(layout);
+  const metrics = getMetrics(layout, isAnswerShown);
   const { gap, isFixedSize } = metrics;
   const hasTwoColumns = layout.isWide && layout.isLandscape;
   const choiceRows = hasTwoColumns
@@ -76,7 +76,7 @@ export function ProjectedQuestion({ question, isAnswerShown = false, renderChoic
     <ScrollArea ref={scrollRef} contentStyle={[{ gap }, layout.isShort && styles.row]}>
       <HeroPanel style={[styles.panel, layout.isShort && styles.column]}>
         <HighlightedText
-          text={prompt}
+          text={prompt.replace(". ", ".\n")}
           role="heading"
           variant="result"
           size={metrics.promptSize}
