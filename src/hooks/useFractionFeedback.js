@@ -5,11 +5,13 @@ import { findNonPrimeBase, multiplyFactors } from "../domain/fractions/checkFact
 import { computeFractionGcd } from "../domain/fractions/reducedFraction";
 import { useFormat } from "./useFormat";
 
+const NO_BREAK_SPACE = "\u00A0";
 const MAX_SHOWN_PRODUCT = 1_000_000_000;
 
 /** The Feedback kind of each code that is not "incorrect". */
 const KINDS = {
-  factorized: "correct",
+  numeratorFactorized: "correct",
+  denominatorFactorized: "correct",
   pairCancelled: "correct",
   correct: "correct",
   nonPrimeFactor: "warning",
@@ -28,12 +30,13 @@ export function useFractionFeedback() {
 
   const formatFactors = (factors) =>
     factors.map(({ base, exponent }) => formatPower(base, exponent)).join(" × ");
-  const formatMultiplication = (a, b) => `${formatProduct([a, b])} = ${formatInteger(a * b)}`;
+  const formatMultiplication = (a, b) =>
+    `${formatProduct([a, b])} = ${formatInteger(a * b)}`.replaceAll(" ", NO_BREAK_SPACE);
 
   /** Returns the translation key of `feedback`, and the values of its placeholders. */
   function selectText({ code, n, factors, fraction, answer, term, ...primes }) {
     switch (code) {
-      case "factorized":
+      case "numeratorFactorized":
         return [code, { n, expression: formatFactors(factors) }];
       case "productMismatch": {
         const product = multiplyFactors(factors);

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../src/hooks/useDoubleTapGuard";
 import { advanceTime, enterText, press } from "./renderApp";
 
 export async function pressPrimeTiles(primes) {
@@ -12,6 +13,6 @@ export async function submitFraction({ numerator, denominator }) {
 
 /** Waits for the Continue button's double-tap guard, then presses it. */
 export async function pressContinue() {
-  await advanceTime(400);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await press("Continue");
 }

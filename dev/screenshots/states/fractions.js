@@ -1,3 +1,4 @@
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DRILL_LENGTH = 10;
 const DRILL_PATH = "/play/fractions?seed=2027";
 
@@ -67,12 +68,10 @@ async function playDrill(driver, count, missedIndexes = []) {
     await (missedIndexes.includes(index)
       ? submitAnswer(driver, 1, 2)
       : submitCorrectAnswer(driver));
+    await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
     await driver.press(driver.t("actions.continue"));
   }
 }
-
-const waitForContinue = ({ findControl, t }) =>
-  findControl(t("actions.continue")).click({ trial: true });
 
 function createLessonState(name, scenario, run) {
   return { name: `fractions-${name}`, path: "/fractions", scenario, run };
@@ -112,7 +111,6 @@ module.exports = [
   createLessonState("solved", "fractionsLastExercise", async (driver) => {
     await reachAnswer(driver);
     await submitAnswer(driver, 8, 9);
-    await waitForContinue(driver);
   }),
   createLessonState("summary", "fractionsCompleted"),
   { name: "fractions-drill-setup", path: "/fractions/drill" },
@@ -121,7 +119,6 @@ module.exports = [
   createDrillState("correction", async (driver) => {
     await playDrill(driver, DRILL_LENGTH - 1);
     await submitAnswer(driver, 12, 13);
-    await waitForContinue(driver);
   }),
   createDrillState("leave-confirmation", ({ press, t }) => press(t("actions.close"))),
   createDrillState("end", (driver) => playDrill(driver, DRILL_LENGTH, [4, 9])),

@@ -1,19 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useFractionEntry } from "../../hooks/useFractionEntry";
 import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../Button";
 import { CheckButton } from "./CheckButton";
-import { ContinueButton } from "./ContinueButton";
-import { CorrectionCard } from "./CorrectionCard";
 import { ExerciseLayout } from "./ExerciseLayout";
 import { ExercisePanel } from "./ExercisePanel";
 import { FractionEquation } from "./FractionEquation";
 import { FractionFeedback } from "./FractionFeedback";
 import { FractionFields } from "./FractionFields";
 import { Instruction } from "./Instruction";
-import { WorkedEquation } from "./WorkedEquation";
 
 /** Asks for the reduced form of `fraction`. `feedback` is about an invalid answer, or `null`. */
 export function DrillQuestion({ fraction, feedback, onAnswer }) {
@@ -28,47 +25,22 @@ export function DrillQuestion({ fraction, feedback, onAnswer }) {
     onAnswer(submittedAnswer);
   }
 
-  const hero = (
-    <>
-      <ExercisePanel>
-        <FractionEquation fraction={fraction} result="unknown" maxTileSize={isWide ? 140 : 64} />
-      </ExercisePanel>
-      <Button label={t("drill.alreadyReduced")} onPress={() => submitAnswer(fraction)} />
-    </>
-  );
-
-  return (
-    <ExerciseLayout
-      hero={hero}
-      controls={
-        <>
-          <Instruction title={t("drill.instruction")} />
-          <FractionFields entry={entry} onSubmit={() => submitAnswer(answer)} />
-        </>
-      }
-      feedback={feedback && <FractionFeedback feedback={feedback} />}
-      action={<CheckButton disabled={answer === null} onPress={() => submitAnswer(answer)} />}
-    />
-  );
-}
-
-/** The worked correction of the answer that `feedback` is about. */
-export function DrillCorrection({ feedback, onContinue }) {
-  const { isWide, isLandscape } = useLayout();
-  const { fraction } = feedback;
-
   return (
     <ExerciseLayout
       hero={
         <ExercisePanel>
-          <WorkedEquation fraction={fraction} maxTileSize={isWide ? 88 : 46} />
+          <FractionEquation fraction={fraction} result="unknown" maxTileSize={isWide ? 140 : 64} />
         </ExercisePanel>
       }
-      controls={<CorrectionCard fraction={fraction} style={isLandscape && styles.growingCard} />}
+      controls={
+        <>
+          <Instruction text={t("drill.instruction")} />
+          <FractionFields entry={entry} onSubmit={() => submitAnswer(answer)} />
+          <Button label={t("drill.alreadyReduced")} onPress={() => submitAnswer(fraction)} />
+        </>
+      }
       feedback={<FractionFeedback feedback={feedback} />}
-      action={<ContinueButton onPress={onContinue} />}
+      action={<CheckButton disabled={answer === null} onPress={() => submitAnswer(answer)} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ growingCard: { flexGrow: 1 } });

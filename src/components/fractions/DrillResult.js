@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { DRILL_LENGTH, countCorrectAnswers, listMisses } from "../../domain/fractions/drill";
 import { computeStarCount } from "../../domain/games/stars";
 import { colors, palettes, spacing } from "../../helpers/theme";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFractionFeedback } from "../../hooks/useFractionFeedback";
-import { AppText } from "../AppText";
+import { useGoBack } from "../../hooks/useGoBack";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
+import { Explanation } from "../games/Explanation";
 import { Icon } from "../Icon";
 import { EndLayout } from "../score/EndLayout";
 import { ScorePanel } from "../score/ScorePanel";
@@ -27,10 +29,7 @@ function MissCard({ miss, index }) {
           <StackedFraction {...miss.answer} size={19} color={palettes.red.text} />
         </View>
         <View style={styles.texts}>
-          <AppText weight="extraBold" color={palettes.red.text}>
-            {title}
-          </AppText>
-          <AppText variant="secondary">{message}</AppText>
+          <Explanation title={title} reason={message} />
         </View>
       </View>
     </Card>
@@ -40,6 +39,8 @@ function MissCard({ miss, index }) {
 /** The end screen of a drill. `seed` is its class code, or `null`. */
 export function DrillResult({ results, previousBestScore, seed, onPlayAgain }) {
   const { t } = useTranslation("fractions");
+  const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
+  const handleExit = useDoubleTapGuard(useGoBack());
   const score = countCorrectAnswers(results);
   const misses = listMisses(results);
 
@@ -69,7 +70,8 @@ export function DrillResult({ results, previousBestScore, seed, onPlayAgain }) {
         )
       }
       exitLabel={t("drill.exit")}
-      onPlayAgain={onPlayAgain}
+      onExit={handleExit}
+      onPlayAgain={handlePlayAgain}
     />
   );
 }

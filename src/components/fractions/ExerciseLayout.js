@@ -1,5 +1,4 @@
-import { useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
@@ -11,30 +10,20 @@ import { ScrollArea } from "../ScrollArea";
  */
 export function ExerciseLayout({ hero, aid, controls, feedback, action }) {
   const { isWide, isLandscape } = useLayout();
-  const controlsScrollRef = useRef(null);
-
-  // The fields end the scrolling content, so this keeps both above the system keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () =>
-      controlsScrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
+  const paneStyle = { gap: isWide ? spacing.md : spacing.sm };
 
   if (isLandscape) {
     return (
       <View style={styles.row}>
-        <View style={[styles.pane, styles.mainPane]}>
-          <ScrollArea contentStyle={styles.pane}>
+        <View style={[paneStyle, styles.mainPane]}>
+          <ScrollArea contentStyle={paneStyle}>
             {hero}
             {isWide && aid}
           </ScrollArea>
           {feedback}
         </View>
-        <View style={[styles.pane, isWide ? styles.wideSidePane : styles.shortSidePane]}>
-          <ScrollArea ref={controlsScrollRef} contentStyle={styles.pane}>
-            {controls}
-          </ScrollArea>
+        <View style={[paneStyle, isWide ? styles.wideSidePane : styles.shortSidePane]}>
+          <ScrollArea contentStyle={paneStyle}>{controls}</ScrollArea>
           {action}
         </View>
       </View>
@@ -43,7 +32,7 @@ export function ExerciseLayout({ hero, aid, controls, feedback, action }) {
 
   return (
     <>
-      <ScrollArea ref={controlsScrollRef} contentStyle={styles.pane}>
+      <ScrollArea contentStyle={paneStyle}>
         {hero}
         {isWide && aid}
         {controls}
@@ -56,8 +45,7 @@ export function ExerciseLayout({ hero, aid, controls, feedback, action }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", gap: spacing.lg },
-  pane: { gap: spacing.sm + 2 },
   mainPane: { flex: 1 },
   wideSidePane: { width: 330 },
-  shortSidePane: { width: 300 },
+  shortSidePane: { width: 310 },
 });

@@ -53,14 +53,16 @@ function EditKey({ label, caption, icon, disabled, onPress }) {
 /** The keys that edit a factor list. `dispatch` takes the actions of `updateExercise`. */
 export function FactorPad({ canAppend, canIncrement, canRemove, dispatch, onTypeFactor }) {
   const { t } = useTranslation("fractions");
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isLandscape, isShort } = useLayout();
   const columnCount = isWide && isLandscape ? 2 : 4;
   const rows = Array.from({ length: PRIME_TILES.length / columnCount }, (_, rowIndex) =>
     PRIME_TILES.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 
   return (
-    <View style={[styles.pad, isWide && !isLandscape && styles.tallPad]}>
+    <View
+      style={[styles.pad, isWide && !isLandscape && styles.tallPad, isShort && styles.shortPad]}
+    >
       {rows.map((primes) => (
         <View key={primes[0]} style={styles.row}>
           {primes.map((prime) => (
@@ -97,8 +99,9 @@ export function FactorPad({ canAppend, canIncrement, canRemove, dispatch, onType
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 1, gap: spacing.sm },
+  shortPad: { gap: spacing.xs },
   tallPad: { flexGrow: 0, minHeight: 250 },
   row: { flexGrow: 1, flexDirection: "row", gap: spacing.sm },
-  key: { flex: 1, minHeight: MIN_TOUCH_SIZE + spacing.xs },
+  key: { flex: 1, minHeight: MIN_TOUCH_SIZE },
   disabledKey: { opacity: 0.5 },
 });

@@ -47,7 +47,7 @@ export const FactorTile = memo(function FactorTile({
         <View
           style={[
             styles.strike,
-            { width: size * 0.95, height: depth, backgroundColor: palette.shade },
+            { width: size * 0.95, height: depth, backgroundColor: palette.text },
           ]}
         />
       )}

@@ -11,6 +11,9 @@ import { EmptySlot, FactorRow, SIGN_WIDTH_RATIO } from "./FactorRow";
 const SOURCE_WIDTH_RATIO = 1.9;
 const EQUALS_WIDTH_RATIO = 0.8;
 const RESULT_WIDTH_RATIO = 1.3;
+
+/** On a HeroPanel the largest height is reserved, so that the keys below do not move. */
+const HEIGHT_RATIO = 2.4;
 const FONT_SIZE_RATIO = 0.72;
 const MIN_TILE_SIZE = 22;
 
@@ -57,7 +60,7 @@ function EqualsSign({ size, color }) {
  * `fraction` = `factors` = `result`, as large as the width and `maxTileSize` allow.
  * - `factors`: the factor list of each term. Optional.
  * - `result`: a fraction, or "unknown" for empty slots. Optional.
- * - `isMultiline` puts `fraction` on a line of its own.
+ * - `isMultiline` puts `fraction` on a line of its own, which leaves room for tappable tiles.
  */
 export function FractionEquation({
   fraction,
@@ -95,7 +98,10 @@ export function FractionEquation({
   );
 
   return (
-    <View style={styles.equation} onLayout={handleLayout}>
+    <View
+      style={[styles.equation, isOnHero && { minHeight: maxTileSize * HEIGHT_RATIO }]}
+      onLayout={handleLayout}
+    >
       {isMultiline && source}
       <View style={styles.line}>
         {!isMultiline && source}
@@ -119,7 +125,7 @@ export function FractionEquation({
 }
 
 const styles = StyleSheet.create({
-  equation: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },
+  equation: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   line: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
   fraction: { flexShrink: 1 },
   bar: { borderRadius: 2 },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { TERMS, computeFractionGcd, reduceFraction } from "../../domain/fractions/reducedFraction";
 import { palettes, spacing } from "../../helpers/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 
@@ -11,6 +12,7 @@ const TERM_TONES = { numerator: "yellow", denominator: "blue" };
 /** Draws both terms of `fraction` as groups of its GCD. The group counts are the reduced terms. */
 export function GroupsCard({ fraction }) {
   const { t } = useTranslation("fractions");
+  const { isWide } = useLayout();
   const gcd = computeFractionGcd(fraction);
   const groupCounts = reduceFraction(fraction);
   const maxGroupCount = Math.max(groupCounts.numerator, groupCounts.denominator);
@@ -21,8 +23,13 @@ export function GroupsCard({ fraction }) {
     const equality = `${fraction[term]} = ${groupCounts[term]} × ${gcd}`;
 
     return (
-      <View key={term} accessible aria-label={equality} style={styles.term}>
-        <AppText variant="number" size={18}>
+      <View
+        key={term}
+        accessible
+        aria-label={equality}
+        style={isWide ? styles.termRow : styles.termColumn}
+      >
+        <AppText variant="number" size={18} style={isWide && styles.equalityColumn}>
           {equality}
         </AppText>
         <View style={styles.groups}>
@@ -46,11 +53,13 @@ export function GroupsCard({ fraction }) {
 }
 
 const styles = StyleSheet.create({
-  term: { gap: spacing.xs },
-  groups: { flexDirection: "row", gap: 2 },
+  termColumn: { gap: spacing.xs },
+  termRow: { flexDirection: "row", alignItems: "center" },
+  equalityColumn: { width: 160 },
+  groups: { flexGrow: 1, flexDirection: "row", gap: 2 },
   slot: { flex: 1 },
   group: {
-    height: 44,
+    height: 40,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 9,

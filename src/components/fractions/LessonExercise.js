@@ -1,6 +1,6 @@
 import { useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import { createExercise, updateExercise } from "../../domain/fractions/exercise";
 import { canAppendFactor, canIncrementExponent } from "../../domain/fractions/factorList";
@@ -9,10 +9,10 @@ import { useFractionEntry } from "../../hooks/useFractionEntry";
 import { useFractionSound } from "../../hooks/useFractionSound";
 import { useLayout } from "../../hooks/useLayout";
 import { CheckButton } from "./CheckButton";
-import { CommonFactorsCard } from "./CommonFactorsCard";
 import { ContinueButton } from "./ContinueButton";
 import { DivisionCard } from "./DivisionCard";
 import { ExerciseLayout } from "./ExerciseLayout";
+import { FactorCards } from "./FactorCards";
 import { FactorPad } from "./FactorPad";
 import { FractionFeedback } from "./FractionFeedback";
 import { FractionFields } from "./FractionFields";
@@ -23,6 +23,7 @@ import { TypedFactorDialog } from "./TypedFactorDialog";
 
 function FactorizationStep({ exercise: { phase, fraction, factors }, dispatch, ...layoutProps }) {
   const { t } = useTranslation("fractions");
+  const { isWide } = useLayout();
   const [isTyping, setIsTyping] = useState(false);
   const n = fraction[phase];
   const termFactors = factors[phase];
@@ -40,7 +41,9 @@ function FactorizationStep({ exercise: { phase, fraction, factors }, dispatch, .
         aid={<DivisionCard n={n} factors={termFactors} />}
         controls={
           <>
-            <Instruction title={t("factorization.title", { n })} hint={t("factorization.hint")} />
+            <Instruction
+              text={t(isWide ? "factorization.title" : "factorization.shortTitle", { n })}
+            />
             <FactorPad
               canAppend={canAppendFactor(termFactors)}
               canIncrement={canIncrementExponent(termFactors)}
@@ -66,22 +69,14 @@ function FactorizationStep({ exercise: { phase, fraction, factors }, dispatch, .
 
 function CancellationStep({ exercise, dispatch, ...layoutProps }) {
   const { t } = useTranslation("fractions");
-  const { isLandscape } = useLayout();
 
   return (
     <ExerciseLayout
       {...layoutProps}
       controls={
         <>
-          <Instruction
-            title={t("cancellation.title")}
-            hint={t("cancellation.hint")}
-            isHintEssential
-          />
-          <CommonFactorsCard
-            factors={exercise.factors.numerator}
-            style={isLandscape && styles.growingCard}
-          />
+          <Instruction text={t("cancellation.title")} />
+          <FactorCards exercise={exercise} />
         </>
       }
       action={<CheckButton onPress={() => dispatch({ type: "cancellationSubmitted" })} />}
@@ -93,7 +88,6 @@ function AnswerStep({ exercise, dispatch, onSolved, ...layoutProps }) {
   const { t } = useTranslation("fractions");
   const entry = useFractionEntry();
   const answer = entry.values;
-  const isNumeratorCancelled = exercise.factors.numerator.every(({ isCancelled }) => isCancelled);
 
   function handleSubmit() {
     if (answer === null) return;
@@ -107,11 +101,7 @@ function AnswerStep({ exercise, dispatch, onSolved, ...layoutProps }) {
       {...layoutProps}
       controls={
         <>
-          <Instruction
-            title={t("answer.title")}
-            hint={t(isNumeratorCancelled ? "answer.unitHint" : "answer.hint")}
-            isHintEssential={isNumeratorCancelled}
-          />
+          <Instruction text={t("answer.title")} />
           <FractionFields entry={entry} onSubmit={handleSubmit} />
         </>
       }
@@ -120,45 +110,43 @@ function AnswerStep({ exercise, dispatch, onSolved, ...layoutProps }) {
   );
 }
 
-function SolvedStep({ exercise: { fraction, factors }, onContinue, ...layoutProps }) {
-  const { isWide, isLandscape } = useLayout();
+function SolvedStep({ exercise, onContinue, ...layoutProps }) {
+  const { isWide } = useLayout();
+  const groupsCard = <GroupsCard fraction={exercise.fraction} />;
 
   return (
     <ExerciseLayout
       {...layoutProps}
-      controls={
-        <>
-          {isWide && (
-            <CommonFactorsCard
-              factors={factors.numerator}
-              style={isLandscape && styles.growingCard}
-            />
-          )}
-          <GroupsCard fraction={fraction} />
-        </>
-      }
+      aid={groupsCard}
+      controls={isWide ? <FactorCards exercise={exercise} /> : groupsCard}
       action={<ContinueButton onPress={onContinue} />}
     />
   );
 }
 
-/**
- * Guides the pupil through the reduction of `fraction`. `introduction` is an optional element,
- * shown until the first factor is entered.
- */
-export function LessonExercise({ fraction, introduction, onSolved, onContinue }) {
+function getHintKey({ phase, factors: { numerator } }, { isFirst, isWide }) {
+  if (phase === "cancellation") return "cancellation.hint";
+  if (phase === "answer") {
+    if (numerator.every(({ isCancelled }) => isCancelled)) return "answer.unitHint";
+    // On a phone, the equation needs that space to stay visible above the system keyboard.
+    return isWide ? "answer.hint" : null;
+  }
+  return isFirst && numerator.length === 0 ? "goal" : "factorization.hint";
+}
+
+/** Guides the pupil through the reduction of `fraction`. `isFirst` opens with the lesson's goal. */
+export function LessonExercise({ fraction, isFirst, onSolved, onContinue }) {
+  const { t } = useTranslation("fractions");
+  const { isWide } = useLayout();
   const [exercise, dispatch] = useReducer(updateExercise, fraction, createExercise);
-  const { phase, factors, feedback } = exercise;
+  const { phase, feedback } = exercise;
+  const hintKey = getHintKey(exercise, { isFirst, isWide });
   useFractionSound(feedback);
 
   const stepProps = {
     exercise,
     hero: <LessonPanel exercise={exercise} dispatch={dispatch} />,
-    feedback: feedback ? (
-      <FractionFeedback feedback={feedback} />
-    ) : (
-      factors.numerator.length === 0 && introduction
-    ),
+    feedback: <FractionFeedback feedback={feedback} hint={hintKey && t(hintKey)} />,
   };
 
   switch (phase) {
@@ -172,5 +160,3 @@ export function LessonExercise({ fraction, introduction, onSolved, onContinue })
       return <FactorizationStep {...stepProps} dispatch={dispatch} />;
   }
 }
-
-const styles = StyleSheet.create({ growingCard: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { TERMS, reduceFraction } from "../../domain/fractions/reducedFraction";
+import { reduceFraction } from "../../domain/fractions/reducedFraction";
 import { colors } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
@@ -18,7 +18,6 @@ export function LessonPanel({ exercise, dispatch }) {
   const { t } = useTranslation("fractions");
   const { isWide, isLandscape } = useLayout();
   const { fraction, factors, phase, selection } = exercise;
-  const isFactorizing = TERMS.includes(phase);
   const isCancelling = phase === "cancellation";
   const handleFactorPress = (term, index) => dispatch({ type: "factorPressed", term, index });
 
@@ -31,8 +30,8 @@ export function LessonPanel({ exercise, dispatch }) {
         result={getResult(exercise, isWide)}
         activeTerm={phase}
         selection={selection}
-        maxTileSize={isWide ? 88 : 46}
-        isMultiline={!isWide && !isLandscape && (isFactorizing || isCancelling)}
+        maxTileSize={isWide ? 88 : 48}
+        isMultiline={!isWide && !isLandscape && isCancelling}
         onFactorPress={isCancelling ? handleFactorPress : undefined}
       />
       {isWide && (

@@ -1,6 +1,7 @@
-import Svg, { G, Path, Rect, Text } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
-import { fonts, palettes } from "../../helpers/theme";
+import { palettes } from "../../helpers/theme";
+import { SvgTile } from "../games/SvgTile";
 
 const WIDTH = 220;
 const HEIGHT = 160;
@@ -25,21 +26,8 @@ const ARROW_TRANSFORMS = [
 export function JuniperIllustration({ arrowColor = palettes.purple.text }) {
   return (
     <Svg width={WIDTH} height={HEIGHT}>
-      {TILES.map(({ number, x, y, tone }) => (
-        <G key={number} transform={`translate(${x} ${y})`}>
-          <Rect y={3} width={TILE_SIZE} height={TILE_SIZE} rx={13} fill={palettes[tone].shade} />
-          <Rect width={TILE_SIZE} height={TILE_SIZE} rx={13} fill={palettes[tone].fill} />
-          <Text
-            x={TILE_SIZE / 2}
-            y={32}
-            textAnchor="middle"
-            fontFamily={fonts.extraBold}
-            fontSize={22}
-            fill={palettes[tone].onFill}
-          >
-            {String(number)}
-          </Text>
-        </G>
+      {TILES.map(({ number, ...tileProps }) => (
+        <SvgTile key={number} label={String(number)} width={TILE_SIZE} {...tileProps} />
       ))}
       {ARROW_TRANSFORMS.map((transform) => (
         <Path

@@ -71,7 +71,7 @@ export function JuniperResult({ game, rejections, onPlayAgain }) {
       tone="purple"
       summary={mode === "duo" ? <WinnerPanel game={game} /> : <SoloScorePanel game={game} />}
       details={details}
-      exitLabel={t("end.exit")}
+      exitLabel={t("games:backToGames")}
       onExit={() => router.dismissTo("/games")}
       onPlayAgain={onPlayAgain}
     />

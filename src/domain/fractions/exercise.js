@@ -46,7 +46,7 @@ function submitFactorization(exercise) {
   const verdict = checkFactorization(fraction[term], factors[term]);
   if (verdict === "invalid") return exercise;
 
-  const code = verdict === "correct" ? "factorized" : verdict;
+  const code = verdict === "correct" ? `${term}Factorized` : verdict;
   const feedback = { code, n: fraction[term], factors: factors[term] };
   if (verdict !== "correct") return { ...exercise, feedback };
 

@@ -6,7 +6,8 @@ import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Chip } from "../../components/Chip";
-import { DrillCorrection, DrillQuestion } from "../../components/fractions/DrillQuestion";
+import { DrillCorrection } from "../../components/fractions/DrillCorrection";
+import { DrillQuestion } from "../../components/fractions/DrillQuestion";
 import { DrillResult } from "../../components/fractions/DrillResult";
 import { LeaveDialog } from "../../components/LeaveDialog";
 import { ProgressBar } from "../../components/ProgressBar";
@@ -25,12 +26,14 @@ import { FRACTIONS_ACTIVITY } from "../../domain/fractions/exercise";
 import { parseSeed } from "../../domain/seed";
 import { createSeed } from "../../helpers/createSeed";
 import { useFractionSound } from "../../hooks/useFractionSound";
+import { useLayout } from "../../hooks/useLayout";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { usePlaySound } from "../../hooks/usePlaySound";
 import { NotFoundScreen } from "../NotFoundScreen";
 
 function DrillRound({ id, seed, onPlayAgain }) {
   const { t } = useTranslation("fractions");
+  const { isWide } = useLayout();
   const dispatch = useDispatch();
   const playSound = usePlaySound();
   const bestScore = useSelector((state) => selectBestDrillScore(state, FRACTIONS_ACTIVITY));
@@ -73,10 +76,12 @@ function DrillRound({ id, seed, onPlayAgain }) {
         <ProgressBar ratio={results.length / DRILL_LENGTH} style={styles.progress} />
         <Chip
           tone="green"
+          isLarge={isWide}
           label={t("drill.position", { position: index + 1, total: DRILL_LENGTH })}
         />
         <Chip
           tone="yellow"
+          isLarge={isWide}
           icon="star"
           label={t("drill.points", { count: countCorrectAnswers(results) })}
         />

@@ -1,22 +1,21 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { FractionEquation } from "../../components/fractions/FractionEquation";
 import { WorkedEquation } from "../../components/fractions/WorkedEquation";
 import { SetupLayout } from "../../components/score/SetupLayout";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SeedPicker } from "../../components/SeedPicker";
-import { StackedFraction } from "../../components/StackedFraction";
 import { selectBestDrillScore } from "../../context/drillAttemptsSlice";
 import { DRILL_LENGTH } from "../../domain/fractions/drill";
 import { FRACTIONS_ACTIVITY } from "../../domain/fractions/exercise";
 import { formatSeed } from "../../domain/seed";
-import { palettes } from "../../helpers/theme";
 
 const EXAMPLE_FRACTION = { numerator: 30, denominator: 42 };
 const RULE_KEYS = ["length", "point", "irreducible"];
@@ -38,7 +37,9 @@ export function FractionDrillSetupScreen() {
       <SetupLayout
         tone="green"
         illustration={
-          <StackedFraction {...EXAMPLE_FRACTION} size={48} color={palettes.yellow.onHero} />
+          <View style={styles.illustration}>
+            <FractionEquation fraction={EXAMPLE_FRACTION} result="unknown" maxTileSize={56} />
+          </View>
         }
         rules={RULE_KEYS.map((key) => t(`drill.rules.${key}`, { total: DRILL_LENGTH }))}
         bestScore={bestScore}
@@ -59,4 +60,4 @@ export function FractionDrillSetupScreen() {
   );
 }
 
-const styles = StyleSheet.create({ reminder: { flexGrow: 1 } });
+const styles = StyleSheet.create({ illustration: { width: 220 }, reminder: { flexGrow: 1 } });

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../components/Button";
-import { Feedback } from "../../components/Feedback";
 import { LessonExercise } from "../../components/fractions/LessonExercise";
 import { LessonSummary } from "../../components/fractions/LessonSummary";
 import { RestartButton } from "../../components/RestartButton";
@@ -71,7 +70,7 @@ export function FractionsScreen() {
         <LessonExercise
           key={`${restartCount}-${fractionIndex}`}
           fraction={LESSON_FRACTIONS[fractionIndex]}
-          introduction={fractionIndex === 0 && <Feedback kind="info" message={t("goal")} />}
+          isFirst={fractionIndex === 0}
           onSolved={handleSolved}
           onContinue={handleContinue}
         />

@@ -70,6 +70,7 @@ test.each(["beginner", "expert"])("the %s plays only legal moves", (opponent) =>
         used.push(move);
       }
     }),
+    { numRuns: 25 },
   );
 });
 

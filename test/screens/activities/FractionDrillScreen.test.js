@@ -2,9 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { generateDrillFractions } from "../../../src/domain/fractions/drill";
 import { computeFractionGcd, reduceFraction } from "../../../src/domain/fractions/reducedFraction";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../../../src/hooks/useDoubleTapGuard";
 import { pressContinue, submitFraction } from "../../support/fractions";
 import {
   PHONE,
+  advanceTime,
   enterText,
   press,
   pressHardwareBack,
@@ -114,6 +116,7 @@ test("a second round is compared with the first", async () => {
   await playAnswers(SOLUTIONS);
   expect(screen.getByText("New record")).toBeOnTheScreen();
 
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await press("Play again");
   await playAnswers(SOLUTIONS);
 

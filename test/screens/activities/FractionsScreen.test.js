@@ -129,7 +129,7 @@ test.each([
 test.each([
   [6, 10, "6 and 10 are both still divisible by 2."],
   [2, 5, "The cross products differ: 18 × 5 = 90, but 30 × 2 = 60."],
-  [3, 0, "A denominator cannot be 0."],
+  [3, 0, "The denominator cannot be 0."],
   [-3, -5, "No negative numbers here."],
   [1.5, 5, "Enter a whole number with at most six digits."],
 ])(
