@@ -23,6 +23,7 @@ export function ActivityCard({ activity, path, tone, illustration }) {
   const progress = useSelector((state) => selectActivityProgress(state, activity));
   const stepCount = ACTIVITY_STEP_COUNTS[activity];
   const completedStepCount = progress?.step ?? 0;
+  const statusTone = progress?.completed ? "green" : tone;
   const statusLabel = t(`status.${getStatus(progress)}`, {
     step: completedStepCount + 1,
     stepCount,
@@ -38,14 +39,14 @@ export function ActivityCard({ activity, path, tone, illustration }) {
       onPress={() => router.navigate(path)}
     >
       <View style={styles.status}>
-        <AppText variant="label" color={progress && palettes[tone].text}>
+        <AppText variant="label" color={progress && palettes[statusTone].text}>
           {statusLabel}
         </AppText>
         {progress?.completed && (
-          <Icon name="checkmark-circle" size={15} color={palettes[tone].fill} />
+          <Icon name="checkmark-circle" size={15} color={palettes[statusTone].fill} />
         )}
       </View>
-      <ProgressBar ratio={completedStepCount / stepCount} tone={tone} />
+      <ProgressBar ratio={completedStepCount / stepCount} tone={statusTone} />
     </FeatureCard>
   );
 }

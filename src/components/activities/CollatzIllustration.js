@@ -1,8 +1,9 @@
 import Svg, { Circle, Polygon, Polyline, Text } from "react-native-svg";
 
+import { computeCollatzSequence } from "../../domain/collatz/sequence";
 import { colors, fonts, palettes } from "../../helpers/theme";
 
-const TERMS = [7, 22, 11, 34, 17, 52, 26, 13, 40, 20, 10, 5, 16, 8, 4, 2, 1];
+const TERMS = computeCollatzSequence(7).terms;
 const LABELLED_TERMS = [7, 52, 1];
 const BASELINE_Y = 140;
 const { red } = palettes;

@@ -11,6 +11,7 @@ import { VerdictAnimation } from "./VerdictAnimation";
 /** The gears above their counters. `attempt` is the result of `evaluateAnswer`, or `null`. */
 export function GearPanel({ toothCounts, attempt, isRotating, passedToothCount }) {
   const { isWide } = useLayout();
+  const isCorrect = attempt?.verdict === "correct";
 
   return (
     <HeroPanel style={[styles.panel, !isWide && styles.compactPanel]}>
@@ -26,13 +27,14 @@ export function GearPanel({ toothCounts, attempt, isRotating, passedToothCount }
             identity={GEAR_IDENTITIES[index]}
             toothCount={toothCount}
             outcome={attempt?.outcomes[index]}
+            isCorrect={isCorrect}
             isRotating={isRotating}
             passedToothCount={passedToothCount}
           />
         ))}
       </View>
       {attempt && !isRotating && (
-        <VerdictAnimation isCorrect={attempt.verdict === "correct"} size={isWide ? 120 : 68} />
+        <VerdictAnimation isCorrect={isCorrect} size={isWide ? 120 : 68} />
       )}
     </HeroPanel>
   );

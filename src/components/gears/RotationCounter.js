@@ -34,16 +34,24 @@ function LiveRotationCount({ toothCount, passedToothCount, fontSize }) {
 
 /**
  * The rotations of one gear: live while `isRotating`, and exact afterwards. `outcome` comes from
- * `evaluateAnswer`, and is undefined before an answer.
+ * `evaluateAnswer`, and is undefined before an answer. `isCorrect` is about the whole answer.
  */
-export function RotationCounter({ identity, toothCount, outcome, isRotating, passedToothCount }) {
+export function RotationCounter({
+  identity,
+  toothCount,
+  outcome,
+  isCorrect,
+  isRotating,
+  passedToothCount,
+}) {
   const { t } = useTranslation("gears");
   const { isWide } = useLayout();
   const fontSize = isWide ? 25 : 16;
   const detailSize = isWide ? 15 : 12;
   const { quotient, remainder } = outcome?.division ?? { quotient: 0, remainder: 0 };
-  const isJudged = outcome !== undefined && !isRotating;
-  const verdictColor = palettes[outcome?.isAsEntered ? "green" : "red"].onHero;
+  // The driving gear always does as entered, so that alone earns no check mark.
+  const isJudged = outcome !== undefined && !isRotating && (isCorrect || !outcome.isAsEntered);
+  const verdictColor = palettes[isCorrect ? "green" : "red"].onHero;
 
   return (
     <View accessible testID={`counter-${identity.name}`} style={styles.counter}>
@@ -85,7 +93,7 @@ export function RotationCounter({ identity, toothCount, outcome, isRotating, pas
       <View style={styles.answer}>
         {isJudged && (
           <Icon
-            name={outcome.isAsEntered ? "checkmark-circle" : "close-circle"}
+            name={isCorrect ? "checkmark-circle" : "close-circle"}
             size={detailSize + 2}
             color={verdictColor}
           />

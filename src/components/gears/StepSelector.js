@@ -11,7 +11,7 @@ export function StepSelector({ step, completedStepCount, onChange }) {
   const { isWide } = useLayout();
   const options = STEPS.map((value) => ({
     value,
-    label: isWide ? `${value} · ${t(`steps.${value}`)}` : t(`steps.${value}`),
+    label: t(`${isWide ? "steps" : "shortSteps"}.${value}`),
     disabled: value > completedStepCount + 1,
   }));
 

@@ -226,7 +226,7 @@ describe("the feedback", () => {
 
     await submitAnswer([2, 5]);
 
-    expect(screen.getByTestId("counter-B")).toHaveTextContent(/1 turn\+ 6 teeth.*You: 5/);
+    expect(screen.getByTestId("counter-B")).toHaveTextContent(/1 turn\+ 6 teeth.*You said: 5/);
   });
 
   test("lists the multiples up to the LCM", async () => {
