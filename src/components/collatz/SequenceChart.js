@@ -50,7 +50,8 @@ export function SequenceChart({ terms, scale = "linear", selectedIndex, onSelect
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t("chart.label", { startValue: terms[0] })}
         aria-valuetext={readoutText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

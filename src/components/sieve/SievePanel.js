@@ -11,9 +11,21 @@ import { SieveFeedback } from "./SieveFeedback";
 import { SievePrompt } from "./SievePrompt";
 import { SieveSummary } from "./SieveSummary";
 
+function CrossRemainingButton({ isEnabled, onPress, style }) {
+  const { t } = useTranslation("sieve");
+  return (
+    <Button
+      label={t("crossRemaining")}
+      icon="flash"
+      disabled={!isEnabled}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}
+
 /** The prompt, the counters and `children` scroll; the feedback and the button stay visible. */
 export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, children }) {
-  const { t } = useTranslation("sieve");
   const { isWide, isLandscape } = useLayout();
   const { maxNumber, cells, compositeCount, outcome } = sieve;
   const isFinished = isSieveFinished(sieve);
@@ -40,10 +52,8 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
         <View style={[styles.footer, hasColumns && styles.footerColumns]}>
           {outcome && <SieveFeedback outcome={outcome} style={columnStyle} />}
           {(isWide || canCrossRemaining) && (
-            <Button
-              label={t("crossRemaining")}
-              icon="flash"
-              disabled={!canCrossRemaining}
+            <CrossRemainingButton
+              isEnabled={canCrossRemaining}
               onPress={onCrossRemaining}
               style={columnStyle}
             />

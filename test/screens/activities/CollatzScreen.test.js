@@ -85,7 +85,7 @@ test.each(["chart-tap", "chart-drag"])("%s reads out the nearest step", async (g
 test("a screen reader moves the read-out one step at a time", async () => {
   await showSequence(27);
 
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
 
