@@ -39,6 +39,7 @@ export function QuestionFigure({ charts }) {
             options={options}
             value={chartIndex}
             onChange={setChartIndex}
+            style={styles.selector}
           />
         ) : (
           <AppText variant="secondary">{t("chart.hint")}</AppText>
@@ -53,5 +54,6 @@ export function QuestionFigure({ charts }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingVertical: spacing.md, gap: spacing.xs },
+  selector: { flexShrink: 1 },
   tallCard: { minHeight: 340 },
 });

@@ -69,7 +69,7 @@ export function SieveCounters({ sieve, style }) {
 
   return (
     <View style={[styles.cards, style]}>
-      <Card style={styles.primeCard}>
+      <Card style={[styles.primeCard, isFinished && styles.finishedCard]}>
         {primeCounter}
         {!isFinished && <PrimeTiles primes={primes} />}
       </Card>
@@ -86,6 +86,7 @@ export function SieveCounters({ sieve, style }) {
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   primeCard: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
+  finishedCard: { paddingVertical: spacing.sm },
   compactCard: { gap: 0, paddingVertical: spacing.sm },
   counter: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flex: 1 },

@@ -30,7 +30,7 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
   const { maxNumber, cells, compositeCount, outcome } = sieve;
   const isFinished = isSieveFinished(sieve);
   const canCrossRemaining = canCrossRemainingMultiples(sieve);
-  const hasColumns = isWide && !isLandscape;
+  const hasColumns = isWide && !isLandscape && !isFinished;
   const columnStyle = hasColumns && styles.column;
 
   return (
@@ -40,7 +40,7 @@ export function SievePanel({ sieve, isGridScrollable, onCrossRemaining, style, c
           <SieveSummary
             maxNumber={maxNumber}
             primeCount={cells.length - compositeCount}
-            style={[styles.summary, hasColumns && styles.summaryColumn]}
+            style={styles.summary}
           />
         ) : (
           <SievePrompt sieve={sieve} isScrollable={isGridScrollable} style={columnStyle} />
@@ -72,5 +72,4 @@ const styles = StyleSheet.create({
   footerColumns: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
   column: { flex: 1 },
   summary: { flexGrow: 1, justifyContent: "center" },
-  summaryColumn: { flexGrow: 3, flexBasis: 0 },
 });

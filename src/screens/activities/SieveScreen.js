@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { RestartButton } from "../../components/RestartButton";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -18,18 +20,26 @@ export function SieveScreen() {
   const { height, isWide, isLandscape } = useLayout();
   const { sieve, tapCell, dragOverCells, crossRemainingCells, changeSize, restartActivity } =
     useSieve();
-  const gridLayout = useSieveLayout(sieve.maxNumber);
+  const [pendingSize, setPendingSize] = useState(null);
+  const { maxNumber } = sieve;
+  const isInProgress = isSieveInProgress(sieve);
+  const gridLayout = useSieveLayout(maxNumber);
   const isSizePickerInHeader = isWide || isLandscape;
   // A fixed height keeps the cells still while the panel below them changes.
   const portraitGridStyle = { height: height * (isWide ? 0.52 : 0.4) };
 
-  const sizePicker = (
-    <SieveSizePicker
-      size={sieve.maxNumber}
-      isInProgress={isSieveInProgress(sieve)}
-      onChange={changeSize}
-    />
-  );
+  function handleSelectSize(size) {
+    if (size === maxNumber) return;
+    if (isInProgress) setPendingSize(size);
+    else changeSize(size);
+  }
+
+  function handleConfirmSize() {
+    setPendingSize(null);
+    changeSize(pendingSize);
+  }
+
+  const sizePicker = <SieveSizePicker size={maxNumber} onChange={handleSelectSize} />;
 
   return (
     <Screen>
@@ -50,6 +60,15 @@ export function SieveScreen() {
           {!isSizePickerInHeader && sizePicker}
         </SievePanel>
       </View>
+      {pendingSize !== null && (
+        <ConfirmDialog
+          title={t("size.confirmTitle", { value: pendingSize })}
+          message={t("size.confirmMessage")}
+          confirmLabel={t("size.confirm")}
+          onConfirm={handleConfirmSize}
+          onCancel={() => setPendingSize(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -217,3 +217,13 @@ test("rotation keeps the grid", async () => {
 
   expect(listNumbersWithStatus("crossed out")).toEqual([4]);
 });
+
+test("rotation keeps the confirmation of a change of size", async () => {
+  await renderApp("/sieve", { windowSize: PHONE });
+  await press("2");
+  await press("2 to 200");
+
+  await resizeWindow({ width: PHONE.height, height: PHONE.width });
+
+  expect(screen.getByText("Switch to the grid from 2 to 200?")).toBeOnTheScreen();
+});
