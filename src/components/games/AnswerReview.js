@@ -62,15 +62,10 @@ export function AnswerReview({ answers, renderExplanation }) {
         </Card>
       )}
       {correctNumbers.length > 0 && (
-        <Card title={t("review.correct")} entryIndex={2}>
+        <Card title={t("review.correct")} entryIndex={2} style={styles.growingCard}>
           <View style={styles.tiles}>
             {correctNumbers.map((number) => (
-              <NumberTile
-                key={number}
-                label={formatInteger(number)}
-                tone="green"
-                size={isWide ? 52 : 44}
-              />
+              <NumberTile key={number} label={formatInteger(number)} tone="green" size={tileSize} />
             ))}
           </View>
         </Card>
@@ -83,5 +78,5 @@ const styles = StyleSheet.create({
   growingCard: { flexGrow: 1 },
   mistake: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   explanation: { flex: 1, alignSelf: "center" },
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });
