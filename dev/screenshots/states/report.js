@@ -69,4 +69,10 @@ module.exports = [
   },
   { ...CORRECTION, name: "correction-question" },
   { ...CORRECTION, name: "correction-answer", run: showAnswer },
+  {
+    ...LARGEST_REPORT,
+    name: "correction-largest",
+    path: `${CORRECTION.path}?question=23`,
+    run: showAnswer,
+  },
 ];

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   choice: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   choiceText: { flexShrink: 1 },
   bar: { flex: 2 },
-  count: { minWidth: 32 },
+  count: { minWidth: 36 },
 });

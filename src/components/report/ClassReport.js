@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +19,8 @@ export function ClassReport({ session, results, areNamesHidden, namesSwitch }) {
   const { t } = useTranslation("report");
   const { isSplit } = useReportLayout();
   const [selectedId, setSelectedId] = useState(null);
-  const questions = listShownQuestions(session);
+  // React Compiler would recompute this with `report`, and render every answer row on a correction.
+  const questions = useMemo(() => listShownQuestions(session), [session]);
   const report = buildClassReport(questions, results);
   // Only these results go to the children, so none of them can show a hidden name.
   const shownResults = areNamesHidden

@@ -48,7 +48,11 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
         </AppText>
         <ProgressBar ratio={number / total} style={styles.flexible} />
         {hasSpread && (
-          <Chip label={`${t("noAnswer")} · ${analysis.unansweredCount}`} tone="slate" />
+          <Chip
+            label={`${t("noAnswer")} · ${analysis.unansweredCount}`}
+            tone="slate"
+            isLarge={isWide}
+          />
         )}
       </ScreenHeader>
       <ProjectedQuestion

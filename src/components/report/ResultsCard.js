@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
+import { useReportLayout } from "../../hooks/useReportLayout";
 import { Card } from "../Card";
 import { SegmentedControl } from "../SegmentedControl";
 import { Pane } from "./Pane";
@@ -17,9 +18,11 @@ const VIEWS = ["pupils", "questions", "groups"];
 /** The results by pupil, by question or as support groups. `accessory` is shown beside the views. */
 export function ResultsCard({ sessionId, report, results, accessory, onSelectPupil, style }) {
   const { t } = useTranslation("report");
+  const { isNarrow } = useReportLayout();
   const paneRef = useRef(null);
   const [view, setView] = useState("pupils");
   const [sort, setSort] = useState({ key: "label", isDescending: false });
+  const viewKeyPrefix = isNarrow ? "shortViews" : "views";
 
   function handleSortChange(nextSort) {
     setSort(nextSort);
@@ -31,7 +34,7 @@ export function ResultsCard({ sessionId, report, results, accessory, onSelectPup
       <View style={styles.toolbar}>
         <SegmentedControl
           label={t("views.label")}
-          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          options={VIEWS.map((value) => ({ value, label: t(`${viewKeyPrefix}.${value}`) }))}
           value={view}
           onChange={setView}
           style={styles.views}

@@ -18,7 +18,7 @@ function TopicSuccess({ topic, successRatio, percentSize, isNameShort = false })
 
   return (
     <View accessible aria-label={`${name}, ${percent ?? t("noQuestion")}`} style={styles.success}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isNameShort && styles.wrappingTexts]}>
         <AppText variant="label" style={styles.name}>
           {isNameShort ? t(`quiz:topics.${topic}.shortName`) : name}
         </AppText>
@@ -62,10 +62,11 @@ const styles = StyleSheet.create({
   texts: {
     flexGrow: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
+  // A one-word name cannot wrap, so large text moves the percentage below it.
+  wrappingTexts: { flexWrap: "wrap" },
   name: { flexShrink: 1 },
 });
