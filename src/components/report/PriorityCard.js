@@ -54,7 +54,6 @@ export function PriorityCard({ sessionId, report, style }) {
               variant="heading"
               size={19}
               weight="extraBold"
-              style={styles.prompt}
             />
             <QuestionAnalysis analysis={analysis} />
           </>
@@ -74,6 +73,5 @@ export function PriorityCard({ sessionId, report, style }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, gap: 10 },
   fullWidth: { width: "100%" },
-  prompt: { paddingRight: spacing.sm },
   content: { gap: spacing.sm },
 });

@@ -52,6 +52,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
             label={`${t("noAnswer")} · ${analysis.unansweredCount}`}
             tone="slate"
             isLarge={isWide}
+            style={styles.chip}
           />
         )}
       </ScreenHeader>
@@ -91,6 +92,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: "row", gap: spacing.md },
+  chip: { maxWidth: "44%" },
   flexible: { flex: 1 },
   wideAnswerButton: { minWidth: 280, marginLeft: "auto" },
 });

@@ -1,6 +1,10 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { createClassResults, simulateClassAnswers } from "../../fixtures/createClassResults";
+import {
+  createClassResults,
+  formatClassFile,
+  simulateClassAnswers,
+} from "../../fixtures/createClassResults";
 import { createSession } from "../../fixtures/createSession";
 import {
   REFERENCE_COLLECTIONS,
@@ -301,6 +305,17 @@ describe("Hide names", () => {
     await press("Anonymous 1");
     expectNoName();
     await pressInDialog("Remove pupil");
+    expectNoName();
+  });
+
+  test("covers the confirmation of an import that overwrites pupils", async () => {
+    const text = formatClassFile(REFERENCE_SESSION, [["Léa", "ABCDAB"]]);
+    await renderReport({ pickResultsFile: async () => text });
+    await press("Hide names");
+
+    await press("Import");
+
+    expect(screen.getByTestId("dialog")).toBeOnTheScreen();
     expectNoName();
   });
 
