@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DRILL_LENGTH, countCorrectAnswers, listMisses } from "../../domain/fractions/drill";
+import { DRILL_LENGTH, listCorrectResults, listMisses } from "../../domain/fractions/drill";
 import { computeStarCount } from "../../domain/games/stars";
-import { colors, palettes, spacing } from "../../helpers/theme";
+import { colors, palettes, radii, spacing } from "../../helpers/theme";
 import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFractionFeedback } from "../../hooks/useFractionFeedback";
 import { useGoBack } from "../../hooks/useGoBack";
 import { Card } from "../Card";
-import { EmptyState } from "../EmptyState";
 import { Explanation } from "../games/Explanation";
-import { Icon } from "../Icon";
 import { EndLayout } from "../score/EndLayout";
 import { ScorePanel } from "../score/ScorePanel";
 import { StackedFraction } from "../StackedFraction";
@@ -36,12 +34,34 @@ function MissCard({ miss, index }) {
   );
 }
 
+function CorrectResultsCard({ results }) {
+  const { t } = useTranslation("fractions");
+
+  return (
+    <Card title={t("drill.correctResults")} style={styles.card}>
+      <View style={styles.equations}>
+        {results.map(({ fraction }, index) => (
+          <View key={index} style={styles.equation}>
+            <WorkedEquation
+              fraction={fraction}
+              maxTileSize={36}
+              isOnHero={false}
+              hasFactors={false}
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 /** The end screen of a drill. `seed` is its class code, or `null`. */
 export function DrillResult({ results, previousBestScore, seed, onPlayAgain }) {
   const { t } = useTranslation("fractions");
   const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
   const handleExit = useDoubleTapGuard(useGoBack());
-  const score = countCorrectAnswers(results);
+  const correctResults = listCorrectResults(results);
+  const score = correctResults.length;
   const misses = listMisses(results);
 
   return (
@@ -54,20 +74,16 @@ export function DrillResult({ results, previousBestScore, seed, onPlayAgain }) {
           starCount={computeStarCount(score, DRILL_LENGTH)}
           previousBestScore={previousBestScore}
           seed={seed}
+          caption={misses.length === 0 ? t("drill.perfect") : undefined}
         />
       }
       details={
-        misses.length > 0 ? (
-          misses.map((miss, index) => <MissCard key={index} miss={miss} index={index} />)
-        ) : (
-          <Card style={styles.card}>
-            <EmptyState
-              illustration={<Icon name="ribbon" size={96} color={palettes.green.fill} />}
-              title={t("drill.perfect.title")}
-              message={t("drill.perfect.message")}
-            />
-          </Card>
-        )
+        <>
+          {misses.map((miss, index) => (
+            <MissCard key={index} miss={miss} index={index} />
+          ))}
+          {score > 0 && <CorrectResultsCard results={correctResults} />}
+        </>
       }
       exitLabel={t("drill.exit")}
       onExit={handleExit}
@@ -87,4 +103,18 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
   },
   texts: { flex: 1 },
+  equations: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "stretch",
+    gap: spacing.sm,
+  },
+  equation: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    paddingVertical: spacing.sm,
+    borderRadius: radii.cell,
+    backgroundColor: palettes.green.tint,
+  },
 });

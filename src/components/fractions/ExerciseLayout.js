@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", gap: spacing.lg },
   mainPane: { flex: 1 },
   wideSidePane: { width: 330 },
-  shortSidePane: { width: 310 },
+  shortSidePane: { width: 298 },
 });

@@ -76,7 +76,9 @@ export function FractionEquation({
   const [{ width }, handleLayout] = useElementSize({ width: 320 });
   const widthRatio = computeWidthRatio({ factors, hasResult: Boolean(result), isMultiline });
   const minTileSize = onFactorPress ? MIN_TOUCH_SIZE : MIN_TILE_SIZE;
-  const size = Math.max(minTileSize, Math.min(maxTileSize, Math.floor(width / widthRatio)));
+  const fittedSize = Math.min(maxTileSize, Math.floor(width / widthRatio));
+  const size = Math.max(minTileSize, fittedSize);
+  const fontSize = Math.max(MIN_TILE_SIZE, fittedSize) * FONT_SIZE_RATIO;
   const color = isOnHero ? colors.heroText : colors.textPrimary;
   const resultColor = isOnHero ? palettes.yellow.onHero : palettes.green.text;
 
@@ -93,7 +95,7 @@ export function FractionEquation({
   );
   const source = (
     <View>
-      <StackedFraction {...fraction} size={size * FONT_SIZE_RATIO} color={color} />
+      <StackedFraction {...fraction} size={fontSize} color={color} />
     </View>
   );
 
@@ -116,7 +118,7 @@ export function FractionEquation({
         {result && result !== "unknown" && (
           <View style={styles.line}>
             <EqualsSign size={size} color={color} />
-            <StackedFraction {...result} size={size * FONT_SIZE_RATIO} color={resultColor} />
+            <StackedFraction {...result} size={fontSize} color={resultColor} />
           </View>
         )}
       </View>

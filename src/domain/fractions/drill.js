@@ -83,6 +83,10 @@ export function listMisses(results) {
   return results.filter(({ code }) => code !== "correct");
 }
 
+export function listCorrectResults(results) {
+  return results.filter(({ code }) => code === "correct");
+}
+
 export function countCorrectAnswers(results) {
-  return results.length - listMisses(results).length;
+  return listCorrectResults(results).length;
 }

@@ -9,7 +9,7 @@ import { SetupOptions } from "../../components/score/SetupOptions";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { selectJuniperBestScore, startJuniperGame } from "../../context/juniperGameSlice";
-import { GRID_SIZES, MODES, OPPONENTS } from "../../domain/games/juniperRules";
+import { GRID_SIZES, MAX_CHAIN_LENGTHS, MODES, OPPONENTS } from "../../domain/games/juniperRules";
 import { colors } from "../../helpers/theme";
 import { useJuniperTexts } from "../../hooks/useJuniperTexts";
 
@@ -62,7 +62,12 @@ export function JuniperSetupScreen() {
             label: t(`opponents.${opponent}`),
             description: t(`setup.opponentHelp.${opponent}`),
           }))}
-        {renderOptions("gridSize", GRID_SIZES, (gridSize) => ({ label: String(gridSize) }))}
+        {renderOptions("gridSize", GRID_SIZES, (gridSize) => ({
+          label: String(gridSize),
+          description: isDuo
+            ? undefined
+            : t("setup.maxLength", { maxLength: MAX_CHAIN_LENGTHS[gridSize] }),
+        }))}
       </SetupLayout>
     </Screen>
   );

@@ -85,7 +85,7 @@ test("the irreducible fraction is answered with its button", async () => {
   await renderApp(DRILL_URL);
   await playAnswers(SOLUTIONS.slice(0, irreducibleIndex));
 
-  await press("It is already irreducible");
+  await press("Already irreducible");
 
   expect(screen.getByText("Well spotted!")).toBeOnTheScreen();
 });
