@@ -1,4 +1,3 @@
-import { useRouter } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { MAX_CHAIN_LENGTHS, listAdjacentNumbers } from "../../domain/games/juniperRules";
 import { computeStarCount } from "../../domain/games/stars";
 import { colors, spacing } from "../../helpers/theme";
+import { useExitToGames } from "../../hooks/useExitToGames";
 import { useLayout } from "../../hooks/useLayout";
 import { usePlaySound } from "../../hooks/usePlaySound";
 import { AppText } from "../AppText";
@@ -38,7 +38,7 @@ function SoloScorePanel({ game: { gridSize, used, previousBestScore } }) {
 export function JuniperResult({ game, rejections, onPlayAgain }) {
   const { t } = useTranslation("juniper");
   const { isWide } = useLayout();
-  const router = useRouter();
+  const exitToGames = useExitToGames();
   const playSound = usePlaySound();
   const { mode, gridSize, used, current } = game;
   const tileSize = isWide && used.length <= MAX_LENGTH_WITH_LARGE_TILES ? 64 : 36;
@@ -72,7 +72,7 @@ export function JuniperResult({ game, rejections, onPlayAgain }) {
       summary={mode === "duo" ? <WinnerPanel game={game} /> : <SoloScorePanel game={game} />}
       details={details}
       exitLabel={t("games:backToGames")}
-      onExit={() => router.dismissTo("/games")}
+      onExit={exitToGames}
       onPlayAgain={onPlayAgain}
     />
   );
