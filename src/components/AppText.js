@@ -4,9 +4,9 @@ import { MAX_FONT_SCALE, colors, fonts } from "../helpers/theme";
 
 // `tracking` and `leading` are the letter spacing and the line height, as fractions of the size.
 const VARIANTS = {
-  result: { size: 48, weight: "black", tracking: -0.025, leading: 1.22 },
-  title: { size: 30, weight: "black", tracking: -0.03, leading: 1.22 },
-  heading: { size: 21, weight: "extraBold", tracking: -0.02, leading: 1.25 },
+  result: { size: 48, weight: "black", tracking: -0.005, leading: 1.22 },
+  title: { size: 30, weight: "black", tracking: -0.015, leading: 1.22 },
+  heading: { size: 21, weight: "extraBold", tracking: -0.01, leading: 1.25 },
   number: { size: 21, weight: "extraBold", tracking: -0.01, leading: 1.25, isTabular: true },
   body: { size: 17, weight: "medium", tracking: -0.01, leading: 1.4 },
   secondary: { size: 15, weight: "medium", tracking: -0.01, leading: 1.4, isSecondary: true },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Profiler } from "react";
 import { AppState, BackHandler, Dimensions } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { ServicesContext } from "../../src/context/ServicesContext";
 import { createMemoryStorage } from "../fakes/createMemoryStorage";
@@ -38,7 +39,7 @@ export function advanceTime(durationMs) {
 /**
  * Launches the app at `url` with the real router and store, and resolves to its services.
  * The language is English unless `language` or `storage` says otherwise. `collections` is the
- * initial stored data. `onRender` is a React Profiler callback.
+ * initial stored data. `isMotionReduced` is the system setting. `onRender` is a React Profiler callback.
  */
 export async function renderApp(url, options = {}) {
   const { language = "en", collections, windowSize = TABLET, onRender = () => {} } = options;
@@ -53,6 +54,7 @@ export async function renderApp(url, options = {}) {
   captureListeners(AppState, appStateListeners);
   captureListeners(BackHandler, backListeners);
   setWindowSize(windowSize);
+  useReducedMotion.mockReturnValue(options.isMotionReduced ?? false);
 
   function Wrapper({ children }) {
     return (

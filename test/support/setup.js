@@ -9,10 +9,15 @@ jest.mock("expo-constants", () => {
   return { ...constantsModule, __esModule: true, default: constants };
 });
 
-// This module registers a Reanimated mock that the bottom sheet cannot run on, so it is undone.
-require("expo-router/testing-library");
-jest.dontMock("react-native-reanimated");
+// Tests use the real library, and control only the system's reduced-motion setting. Requiring it here
+// caches it before expo-router's testing library registers a mock that the bottom sheet cannot run on.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: jest.fn(() => false),
+}));
 require("react-native-reanimated").setUpTests();
+require("expo-router/testing-library");
 
 // The toast library reads React Native's deprecated SafeAreaView, which warns once per test file.
 const printWarning = console.warn;

@@ -35,7 +35,7 @@ export function SettingsScreen() {
   const dispatch = useDispatch();
   const toast = useToast();
   const playSound = usePlaySound();
-  const { isWide, isShort } = useLayout();
+  const { isLandscape } = useLayout();
   const language = useSelector(selectLanguage);
   const isSoundEnabled = useSelector(selectIsSoundEnabled);
   const hasUnreadableData = useSelector(selectHasUnreadableData);
@@ -60,7 +60,7 @@ export function SettingsScreen() {
             <DataAction name="unreadableData" icon="trash" onConfirm={handleDiscard} />
           </Feedback>
         )}
-        <CardGrid columnCount={isWide || isShort ? 2 : 1}>
+        <CardGrid columnCount={isLandscape ? 2 : 1}>
           <SettingCard title={t("language.title")} icon="language" tone="blue">
             <AppText variant="secondary">{t("language.description")}</AppText>
             <SegmentedControl

@@ -16,16 +16,6 @@ import {
 const HIDDEN = { includeHiddenElements: true };
 const FIRST_ROTATION_TIMEOUT_MS = 4000;
 
-// Reanimated reads the system setting once, when the test set-up imports it.
-const useReducedMotion = jest.spyOn(
-  require("react-native-reanimated/lib/module/hook/useReducedMotion"),
-  "useReducedMotion",
-);
-
-beforeEach(() => {
-  useReducedMotion.mockReturnValue(false);
-});
-
 function renderAfterStep(step) {
   const updatedAt = "2027-01-11T08:00:00.000Z";
   const record = { id: "gears", activity: "gears", step, completed: step === 3, updatedAt };
@@ -196,8 +186,7 @@ describe("the rotation", () => {
   });
 
   test("is omitted under reduced motion, with the Lottie animation", async () => {
-    useReducedMotion.mockReturnValue(true);
-    await renderApp("/gears");
+    await renderApp("/gears", { isMotionReduced: true });
 
     await startRotation([3, 2]);
 
