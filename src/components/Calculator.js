@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { spacing } from "../helpers/theme";
+import { MAX_FONT_SCALE, spacing } from "../helpers/theme";
 import { useLayout } from "../hooks/useLayout";
 import { useNumberEntry } from "../hooks/useNumberEntry";
 import { AppText } from "./AppText";
@@ -12,12 +12,14 @@ import { Keypad } from "./Keypad";
 import { NumberField } from "./NumberField";
 import { SplitLayout } from "./SplitLayout";
 
+const ERROR_TEXT_HEIGHT = 42;
+
 /**
  * Number fields, keypad and Calculate button beside a result.
  * - `fields`: `{ [name]: { label, min, max } }`.
- * - `renderResult(values)` is called only while the fields hold the calculated values.
+ * - `renderResult(values)` is shown from Calculate until the next edit.
  * - `placeholder`: the props of CalculatorPlaceholder, shown the rest of the time.
- * - `header` is shown above the fields, and `renderNote(fields)` below them.
+ * - `header` is shown above the fields, and `renderNote(fields)` above the placeholder.
  * - `secondaryAction`: the props of a second Button, whose `onPress(values)` shows no result.
  */
 export function Calculator({
@@ -29,24 +31,38 @@ export function Calculator({
   renderNote,
   renderResult,
 }) {
-  const { t } = useTranslation();
   const { isWide, isShort } = useLayout();
   const entry = useNumberEntry(fields);
   const [calculatedValues, setCalculatedValues] = useState(null);
   const { values, pressKey, replaceTexts } = entry;
   const names = Object.keys(fields);
-  const isResultCurrent =
-    values !== null && names.every((name) => values[name] === calculatedValues?.[name]);
+  const { min, max } = fields[names[0]];
+  const hasError = names.some((name) => entry.fields[name].isInvalid);
+  // The buttons read the values from a ref, so that typing does not render them again.
+  const valuesRef = useRef(values);
+  useEffect(() => {
+    valuesRef.current = values;
+  }, [values]);
+
+  function handleKeyPress(key) {
+    pressKey(key);
+    setCalculatedValues(null);
+  }
+
+  function handleChangeText(name, text) {
+    entry.fields[name].onChangeText(text);
+    setCalculatedValues(null);
+  }
 
   function handleCalculate() {
-    if (values === null) return;
-    if (!isResultCurrent) setCalculatedValues(values);
+    if (valuesRef.current === null) return;
+    setCalculatedValues(valuesRef.current);
     Keyboard.dismiss();
   }
 
   function handleSecondaryAction() {
     Keyboard.dismiss();
-    secondaryAction.onPress(values);
+    secondaryAction.onPress(valuesRef.current);
   }
 
   function handleSelectExample(example) {
@@ -57,37 +73,26 @@ export function Calculator({
   const inputPane = (
     <>
       {header}
-      {isWide && <AppText variant="label">{t("numberField.rangeHint", fields[names[0]])}</AppText>}
       <View style={isShort ? styles.inputRow : styles.inputColumn}>
         {names.map((name) => (
           <NumberField
             key={name}
             {...entry.fields[name]}
+            onChangeText={(text) => handleChangeText(name, text)}
             onSubmit={handleCalculate}
             style={isShort && styles.rowField}
           />
         ))}
-        <Keypad onKeyPress={pressKey} />
-        <View style={[styles.actions, !isWide && styles.compactActions]}>
-          <Button
-            label={t("actions.calculate")}
-            icon="arrow-forward"
-            tone={tone}
-            disabled={values === null}
-            onPress={handleCalculate}
-            style={styles.action}
-          />
-          {secondaryAction && (
-            <Button
-              {...secondaryAction}
-              disabled={values === null}
-              onPress={handleSecondaryAction}
-              style={styles.action}
-            />
-          )}
-        </View>
+        {isWide && !hasError && <RangeHint min={min} max={max} />}
+        <Keypad onKeyPress={handleKeyPress} />
+        <CalculatorActions
+          tone={tone}
+          secondaryAction={secondaryAction}
+          isDisabled={values === null}
+          onCalculate={handleCalculate}
+          onSecondaryAction={handleSecondaryAction}
+        />
       </View>
-      {renderNote?.(entry.fields)}
     </>
   );
 
@@ -96,17 +101,54 @@ export function Calculator({
       narrowPane="start"
       start={inputPane}
       end={
-        isResultCurrent ? (
+        values !== null && calculatedValues !== null ? (
           <CalculatorResult
             key={Object.values(calculatedValues).join()}
             values={calculatedValues}
             renderResult={renderResult}
           />
         ) : (
-          <CalculatorPlaceholder {...placeholder} tone={tone} onSelect={handleSelectExample} />
+          <>
+            {renderNote?.(entry.fields)}
+            <CalculatorPlaceholder {...placeholder} tone={tone} onSelect={handleSelectExample} />
+          </>
         )
       }
     />
+  );
+}
+
+/** Takes the height of the two-line error that replaces it, so that the keys below stay still. */
+function RangeHint({ min, max }) {
+  const { t } = useTranslation();
+  const { fontScale } = useLayout();
+  const minHeight = ERROR_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+
+  return (
+    <AppText variant="secondary" style={[styles.rangeHint, { minHeight }]}>
+      {t("numberField.rangeHint", { min, max })}
+    </AppText>
+  );
+}
+
+function CalculatorActions({ tone, secondaryAction, isDisabled, onCalculate, onSecondaryAction }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const buttonProps = { disabled: isDisabled, style: styles.action };
+
+  return (
+    <View style={[styles.actions, !isWide && styles.compactActions]}>
+      <Button
+        {...buttonProps}
+        label={t("actions.calculate")}
+        icon="arrow-forward"
+        tone={tone}
+        onPress={onCalculate}
+      />
+      {secondaryAction && (
+        <Button {...secondaryAction} {...buttonProps} onPress={onSecondaryAction} />
+      )}
+    </View>
   );
 }
 
@@ -119,6 +161,7 @@ const styles = StyleSheet.create({
   inputColumn: { flexGrow: 1, gap: spacing.md },
   inputRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   rowField: { flex: 1 },
+  rangeHint: { marginTop: spacing.sm - spacing.md, paddingHorizontal: spacing.xs },
   actions: { gap: spacing.sm },
   compactActions: { flexDirection: "row", flexWrap: "wrap" },
   action: { flexGrow: 1 },

@@ -1,5 +1,3 @@
-import { divideWithRemainder } from "./divisors";
-
 /** Returns the primes strictly below `limit`, by the sieve of Eratosthenes. */
 export function listPrimesBelow(limit) {
   const isComposite = new Uint8Array(limit);
@@ -32,21 +30,4 @@ export function findNextPrime(n) {
   let candidate = n + 1;
   while (!isPrime(candidate)) candidate += 1;
   return candidate;
-}
-
-/**
- * Returns the Primes tool's result and its steps, for `n` ≥ 2. `divisions` are the trial divisions
- * by primes up to √n, ending at the first exact one. `stopCandidate` is the first prime above √n.
- */
-export function analyzePrimality(n) {
-  const smallestFactor = findSmallestPrimeFactor(n);
-  const bound = Math.floor(Math.sqrt(n));
-  const trialPrimes = listPrimesBelow(Math.min(smallestFactor, bound) + 1);
-
-  return {
-    n,
-    isPrime: smallestFactor === n,
-    divisions: trialPrimes.map((prime) => divideWithRemainder(n, prime)),
-    stopCandidate: findNextPrime(bound),
-  };
 }

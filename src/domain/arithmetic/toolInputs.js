@@ -1,6 +1,6 @@
 import { parseInteger } from "./parseInteger";
 
-const MAX_INPUT = 1_000_000_000;
+export const MAX_INPUT = 1_000_000_000;
 const POSITIVE_RANGE = { min: 1, max: MAX_INPUT };
 
 /** The accepted range of each input, by tool id and input name. */

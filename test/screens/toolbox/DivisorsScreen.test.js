@@ -46,6 +46,16 @@ describe("calculator", () => {
     expect(screen.queryByTestId("divisor-tiles")).toBeNull();
   });
 
+  test("typing a calculated input again does not show its result", async () => {
+    await renderApp(URL);
+    await calculate({ n: 36 });
+
+    await enterText("Number", "3");
+    await enterText("Number", "36");
+
+    expect(screen.queryByTestId("divisor-tiles")).toBeNull();
+  });
+
   test.each([" 1 000 ", "1,000", "001000"])("%j is read as 1000", async (text) => {
     await renderApp(URL);
 

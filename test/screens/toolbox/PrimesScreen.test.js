@@ -93,10 +93,16 @@ describe("table", () => {
     );
   });
 
+  test("1 is noted as neither prime nor composite", async () => {
+    await enterText("Search", "1");
+
+    expect(screen.getByText(/^1 is neither prime nor composite/)).toBeOnTheScreen();
+  });
+
   test("a number beyond the table shows the range message", async () => {
     await enterText("Search", "10007");
 
-    expect(screen.getByText("Enter a whole number between 2 and 10,000.")).toBeOnTheScreen();
+    expect(screen.getByText("Enter a whole number between 1 and 10,000.")).toBeOnTheScreen();
   });
 
   test("resizing the window keeps the search", async () => {

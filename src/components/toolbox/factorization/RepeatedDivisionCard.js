@@ -56,7 +56,7 @@ export function RepeatedDivisionCard({ n }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", justifyContent: "center" },
+  columns: { flexDirection: "row", justifyContent: "center", marginVertical: "auto" },
   quotients: { paddingRight: spacing.md },
   primes: {
     alignItems: "flex-start",

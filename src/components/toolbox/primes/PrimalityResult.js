@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { listDivisors } from "../../../domain/arithmetic/divisors";
-import { analyzePrimality } from "../../../domain/arithmetic/primes";
+import { analyzePrimality } from "../../../domain/arithmetic/primality";
 import { colors, palettes } from "../../../helpers/theme";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useElementSize } from "../../../hooks/useElementSize";
@@ -68,7 +68,8 @@ function DivisorsCard({ n }) {
 function TrialDivisionsCard({ n, divisionCount, lines }) {
   const { t } = useTranslation("toolbox");
   const [{ width }, handleLayout] = useElementSize({ width: 350 });
-  const size = fitTextSize([lines[0].equality], width - CARD_INSET, FONT_SIZES);
+  const equalities = lines.flatMap(({ equality }) => equality ?? []);
+  const size = fitTextSize(equalities, width - CARD_INSET, FONT_SIZES);
 
   return (
     <Card

@@ -19,7 +19,8 @@ import { ScrollArea } from "../../ScrollArea";
 import { TileGrid } from "../TileGrid";
 import { UnitNote } from "./UnitNote";
 
-const SEARCH_RANGES = { n: { min: 2, max: PRIME_TABLE_LIMIT } };
+// 1 is accepted, because an error on the first digit of 101 would move the keypad while typing.
+const SEARCH_RANGES = { n: { min: 1, max: PRIME_TABLE_LIMIT } };
 
 function SearchResult({ match }) {
   const { t } = useTranslation("toolbox");
@@ -64,7 +65,7 @@ export function PrimeTable() {
   const { t } = useTranslation("toolbox");
   const { isWide, isShort, width } = useLayout();
   const { fields, values, pressKey } = useNumberEntry(SEARCH_RANGES);
-  const match = values && searchPrimeTable(values.n);
+  const match = values?.n > 1 ? searchPrimeTable(values.n) : null;
   const isSplit = isWide || isShort;
 
   return (
@@ -77,7 +78,7 @@ export function PrimeTable() {
         <Keypad onKeyPress={pressKey} style={styles.keypad} />
         {match && <SearchResult match={match} />}
         <UnitNote text={fields.n.text} />
-        {isWide && fields.n.text === "" && <Feedback kind="hint" message={t("table.hint")} />}
+        {isSplit && fields.n.text === "" && <Feedback kind="hint" message={t("table.hint")} />}
       </ScrollArea>
       <PrimeGrid match={match} />
     </View>
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   searchPane: { flexGrow: 0 },
   searchContent: { gap: spacing.md },
   // A constant height keeps the keys still when the search result changes size.
-  keypad: { flexGrow: 0, height: 340 },
+  keypad: { flexGrow: 0, height: 380 },
   grid: { flex: 1, paddingBottom: 0 },
   shortGrid: { paddingTop: spacing.sm, gap: spacing.xs },
 });

@@ -5,7 +5,7 @@ import { selectLanguage } from "../../../context/settingsSlice";
 import { parseInteger } from "../../../domain/arithmetic/parseInteger";
 import { Feedback } from "../../Feedback";
 
-/** Explains why 1 is out of range when a primality field's `text` is 1; otherwise renders nothing. */
+/** Notes that 1 is neither prime nor composite. Renders nothing unless the field's `text` is 1. */
 export function UnitNote({ text }) {
   const { t } = useTranslation("toolbox");
   const language = useSelector(selectLanguage);

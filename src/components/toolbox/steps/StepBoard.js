@@ -137,7 +137,13 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   lines: { flexGrow: 1, padding: spacing.md },
   line: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.cell },
-  instruction: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },
+  instruction: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
   latestLine: { backgroundColor: palettes.blue.tint },
   conclusion: { alignItems: "center", marginTop: spacing.sm },
 });

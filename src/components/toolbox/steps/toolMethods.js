@@ -1,6 +1,6 @@
 import { analyzeDivisors } from "../../../domain/arithmetic/divisors";
 import { analyzeIntegerPair } from "../../../domain/arithmetic/integerPair";
-import { analyzePrimality } from "../../../domain/arithmetic/primes";
+import { analyzePrimality } from "../../../domain/arithmetic/primality";
 import { describeDivisibilityRules, describeDivisorPairs } from "./divisorLines";
 import { describeFactorTree, describeRepeatedDivision } from "./factorizationLines";
 import {

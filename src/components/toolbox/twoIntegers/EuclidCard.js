@@ -14,7 +14,7 @@ import { StepList } from "../steps/StepList";
 import { fitTextSize, measureText } from "../textMetrics";
 
 const MAX_SMALL_INTEGER = 9999;
-const FONT_SIZES = { min: 16, max: 24 };
+const FONT_SIZES = { min: 16, max: 26 };
 const COLUMN_GAP_RATIO = 0.25;
 
 /** Returns the texts of the three columns of `division`, with the remainder `gcd` highlighted. */
