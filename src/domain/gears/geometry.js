@@ -1,38 +1,27 @@
 // Lengths are in modules: a gear of n teeth has a pitch diameter of n. Angles are in radians,
 // clockwise from the positive x axis, as on screen.
 
-const PRESSURE_ANGLE = (20 * Math.PI) / 180;
-const ADDENDUM = 0.68;
-const DEDENDUM = 0.9;
-/** Less than half the circular pitch, π / 2: the backlash leaves room for the outline's stroke. */
-const TOOTH_THICKNESS = 1.37;
-/** Distances from the pitch circle at which a flank is sampled, from root to tip. */
-const FLANK_OFFSETS = [-DEDENDUM, -0.5, -0.25, 0, 0.35, ADDENDUM];
+const ADDENDUM = 0.7;
+const DEDENDUM = 0.92;
+// Teeth are trapezoids, narrow enough for the stroked outlines of any two gears not to touch.
+const TIP_WIDTH = 0.86;
+const ROOT_WIDTH = 1.46;
 
 export const OUTLINE_WIDTH = 0.14;
 
-function computeInvolute(angle) {
-  return Math.tan(angle) - angle;
-}
-
-/** Returns half the angle that a tooth covers at `radius`. Flanks are radial inside the base circle. */
-function computeToothHalfAngle(toothCount, radius) {
-  const baseRadius = (toothCount / 2) * Math.cos(PRESSURE_ANGLE);
-  const profileAngle = Math.acos(Math.min(1, baseRadius / radius));
-  return (
-    TOOTH_THICKNESS / toothCount + computeInvolute(PRESSURE_ANGLE) - computeInvolute(profileAngle)
-  );
+/** Returns the polar coordinates of a tooth's corner, from its centre line. `offset` is signed. */
+function getToothCorner(radius, offset) {
+  return { radius, angle: Math.asin(offset / radius) };
 }
 
 /** Returns the vertices `{ x, y }` of a gear of `layOutGears`, around its centre, before rotation. */
-export function listOutlinePoints({ toothCount, toothPhase }) {
-  const flank = FLANK_OFFSETS.map((offset) => {
-    const radius = toothCount / 2 + offset;
-    return { radius, angle: computeToothHalfAngle(toothCount, radius) };
-  });
+export function listOutlinePoints({ toothCount, toothPhase, rootRadius }) {
+  const tipRadius = toothCount / 2 + ADDENDUM;
   const tooth = [
-    ...flank.map(({ radius, angle }) => ({ radius, angle: -angle })),
-    ...[...flank].reverse(),
+    getToothCorner(rootRadius, -ROOT_WIDTH / 2),
+    getToothCorner(tipRadius, -TIP_WIDTH / 2),
+    getToothCorner(tipRadius, TIP_WIDTH / 2),
+    getToothCorner(rootRadius, ROOT_WIDTH / 2),
   ];
 
   return Array.from({ length: toothCount }, (_, toothIndex) => {
