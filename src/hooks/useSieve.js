@@ -1,11 +1,15 @@
-import { useEffect, useEffectEvent, useReducer } from "react";
-import { useDispatch } from "react-redux";
+import { useEffect, useEffectEvent, useReducer, useState } from "react";
+import { useStore } from "react-redux";
 
-import { activityRestarted, activityStepCompleted } from "../context/activityProgressSlice";
+import {
+  activityRestarted,
+  selectActivityProgress,
+  sieveGridChanged,
+} from "../context/activityProgressSlice";
 import { listNumbersOnSegment } from "../domain/sieve/gridGeometry";
+import { countCompletedSteps, restoreSieve, serializeSieve } from "../domain/sieve/progress";
 import {
   SIEVE_SIZES,
-  countCompletedSteps,
   createSieve,
   crossNumbers,
   crossRemainingMultiples,
@@ -23,6 +27,19 @@ const SOUNDS_BY_OUTCOME_CODE = {
   notMultiple: "incorrect",
 };
 
+const GRID_CHANGE_OUTCOME_CODES = [
+  "primeSelected",
+  "noMultipleLeft",
+  "crossed",
+  "allMultiplesCrossed",
+  "finished",
+];
+
+function loadSieve(store) {
+  const grid = selectActivityProgress(store.getState(), "sieve")?.grid;
+  return grid ? restoreSieve(grid) : createSieve(SIEVE_SIZES[0]);
+}
+
 function reduceSieve(sieve, action) {
   switch (action.type) {
     case "numberTapped":
@@ -36,36 +53,42 @@ function reduceSieve(sieve, action) {
   }
 }
 
-/** Holds the sieve while the screen is mounted, plays its sounds and saves the activity's progress. */
+/**
+ * Resumes the saved sieve, plays the sound of each move and saves it. The store is read once, not
+ * subscribed to, so that saving renders nothing.
+ */
 export function useSieve() {
-  const dispatchToStore = useDispatch();
+  const store = useStore();
   const playSound = usePlaySound();
-  const [sieve, dispatch] = useReducer(reduceSieve, SIEVE_SIZES[0], createSieve);
-  const { outcome, maxNumber } = sieve;
-  const step = countCompletedSteps(sieve);
+  const [sieve, dispatch] = useReducer(reduceSieve, store, loadSieve);
+  const [restartCount, setRestartCount] = useState(0);
+  const { outcome } = sieve;
 
-  const playOutcomeSound = useEffectEvent((code) => {
+  const handleOutcome = useEffectEvent((code) => {
     if (code in SOUNDS_BY_OUTCOME_CODE) playSound(SOUNDS_BY_OUTCOME_CODE[code]);
+    if (GRID_CHANGE_OUTCOME_CODES.includes(code)) {
+      const step = countCompletedSteps(sieve);
+      store.dispatch(sieveGridChanged({ step, grid: serializeSieve(sieve) }));
+    }
   });
 
   useEffect(() => {
-    if (outcome) playOutcomeSound(outcome.code);
+    if (outcome) handleOutcome(outcome.code);
   }, [outcome]);
 
-  useEffect(() => {
-    if (step > 0) dispatchToStore(activityStepCompleted({ activity: "sieve", step }));
-  }, [dispatchToStore, step]);
+  function restartSieve(maxNumber) {
+    store.dispatch(activityRestarted("sieve"));
+    dispatch({ type: "sieveCreated", maxNumber });
+    setRestartCount((count) => count + 1);
+  }
 
   return {
     sieve,
+    restartCount,
     tapCell: (number) => dispatch({ type: "numberTapped", number }),
     dragOverCells: (startNumber, endNumber) =>
       dispatch({ type: "segmentDragged", startNumber, endNumber }),
     crossRemainingCells: () => dispatch({ type: "remainingMultiplesCrossed" }),
-    changeSize: (size) => dispatch({ type: "sieveCreated", maxNumber: size }),
-    restartActivity: () => {
-      dispatchToStore(activityRestarted("sieve"));
-      dispatch({ type: "sieveCreated", maxNumber });
-    },
+    restartSieve,
   };
 }

@@ -5,10 +5,12 @@ import { useLayout } from "./useLayout";
 
 const WIDE_CELL = { minHeight: 49, horizontalInset: 14, maxFontSize: 22 };
 const COMPACT_CELL = { minHeight: 33, horizontalInset: 7, maxFontSize: 16 };
+/** The half row shows that a larger grid scrolls. */
+const MAX_VISIBLE_ROW_COUNT = 10.5;
 
 /**
- * Fits the rows of a sieve up to `maxNumber` in the viewport that `onLayout` measures. Rows that
- * would be too small keep a minimum height, and the grid `isScrollable`.
+ * Fits the rows of a sieve up to `maxNumber` in the viewport that `onLayout` measures. If they
+ * do not all fit, the grid `isScrollable`.
  */
 export function useSieveLayout(maxNumber) {
   const { isWide } = useLayout();
@@ -18,13 +20,14 @@ export function useSieveLayout(maxNumber) {
   const { minHeight, horizontalInset, maxFontSize } = isWide ? WIDE_CELL : COMPACT_CELL;
   const rowCount = maxNumber / COLUMN_COUNT;
   const cellWidth = width / COLUMN_COUNT;
+  const cellHeight = Math.max(minHeight, height / Math.min(rowCount, MAX_VISIBLE_ROW_COUNT));
 
   return {
-    geometry: { cellWidth, cellHeight: Math.max(minHeight, height / rowCount), rowCount },
+    geometry: { cellWidth, cellHeight, rowCount },
     viewportHeight: height,
     fontSize: fitFontSize(String(maxNumber), cellWidth - horizontalInset, maxFontSize),
     isCompact: !isWide,
-    isScrollable: rowCount * minHeight > height,
+    isScrollable: rowCount > Math.min(height / minHeight, MAX_VISIBLE_ROW_COUNT),
     onLayout,
   };
 }

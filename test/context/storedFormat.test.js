@@ -23,6 +23,7 @@ test.each([
   ["/quiz", "6e C"],
   ["/quiz/finished-quiz", "Élève 2"],
   ["/run/running-quiz", "2 / 5"],
+  ["/sieve", "25 primes up to 100!"],
   ["/games", /\b14\b/],
 ])("version 1 data appears at %s", async (url, expectedText) => {
   await renderApp(url, { storage: createVersion1Storage() });

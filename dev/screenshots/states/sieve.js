@@ -6,22 +6,6 @@ async function pressNumbers({ page }, numbers) {
   }
 }
 
-/** Taps the first highlighted cells, up to `maxCount`. */
-async function crossMultiples({ page, t }, maxCount) {
-  const cells = page.locator(`[aria-valuetext="${t("sieve:cellStatus.highlighted")}"]`);
-  const cellCount = Math.min(maxCount, await cells.count());
-  for (let index = 0; index < cellCount; index += 1) await cells.first().click();
-}
-
-async function sievePrimes(driver, primes) {
-  const crossRemainingButton = driver.findControl(driver.t("sieve:crossRemaining"));
-  for (const prime of primes) {
-    await pressNumbers(driver, [prime]);
-    await crossMultiples(driver, 5);
-    if (await crossRemainingButton.isVisible()) await crossRemainingButton.click();
-  }
-}
-
 /** Drags the pointer down the column from `startNumber` to `endNumber`. */
 async function dragOverCells({ page, findControl }, startNumber, endNumber) {
   const start = await findControl(String(startNumber)).boundingBox();
@@ -30,10 +14,6 @@ async function dragOverCells({ page, findControl }, startNumber, endNumber) {
   await page.mouse.down();
   await page.mouse.move(end.x + end.width / 2, end.y + end.height / 2, { steps: 10 });
   await page.mouse.up();
-}
-
-function selectSize({ press, t }, value) {
-  return press(t("sieve:size.option", { value }));
 }
 
 module.exports = [
@@ -50,28 +30,27 @@ module.exports = [
   {
     name: "sieve-not-multiple",
     path: PATH,
-    run: async (driver) => {
-      await sievePrimes(driver, [2]);
-      await pressNumbers(driver, [3, 9, 15, 21, 27, 33, 39, 45, 53]);
-    },
+    scenario: "sieveAtPrime3",
+    run: (driver) => pressNumbers(driver, [53]),
   },
-  { name: "sieve-next-prime", path: PATH, run: (driver) => sievePrimes(driver, [2]) },
-  { name: "sieve-finished", path: PATH, run: (driver) => sievePrimes(driver, [2, 3, 5, 7]) },
+  {
+    name: "sieve-next-prime",
+    path: PATH,
+    scenario: "sieveAtPrime3",
+    run: ({ press, t }) => press(t("sieve:crossRemaining")),
+  },
+  { name: "sieve-finished", path: PATH, scenario: "activitiesCompleted" },
   {
     name: "sieve-size-confirmation",
     path: PATH,
-    run: async (driver) => {
-      await pressNumbers(driver, [2]);
-      await selectSize(driver, 200);
-    },
+    scenario: "sieveAtPrime3",
+    run: ({ press, t }) => press(t("sieve:size.option", { value: 200 })),
   },
   {
     name: "sieve-400",
     path: PATH,
-    run: async (driver) => {
-      await selectSize(driver, 400);
-      await sievePrimes(driver, [19, 17, 13, 11]);
-      await pressNumbers(driver, [7, 22]);
-    },
+    scenario: "sieve400AtPrime7",
+    prepareCapture: ({ page }) =>
+      page.getByTestId("number-grid").evaluate((grid) => grid.scrollIntoView({ block: "end" })),
   },
 ];

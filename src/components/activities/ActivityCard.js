@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { selectActivityProgress } from "../../context/activityProgressSlice";
+import {
+  selectActivityProgress,
+  selectCompletedStepCount,
+} from "../../context/activityProgressSlice";
 import { ACTIVITY_STEP_COUNTS } from "../../domain/records/activityProgress";
 import { palettes, spacing } from "../../helpers/theme";
 import { AppText } from "../AppText";
@@ -20,11 +23,13 @@ function getStatus(progress) {
 export function ActivityCard({ activity, path, tone, illustration }) {
   const { t } = useTranslation("activities");
   const router = useRouter();
-  const progress = useSelector((state) => selectActivityProgress(state, activity));
+  // Not the whole record: the sieve's changes on each tap, while this card stays mounted.
+  const status = useSelector((state) => getStatus(selectActivityProgress(state, activity)));
+  const completedStepCount = useSelector((state) => selectCompletedStepCount(state, activity));
   const stepCount = ACTIVITY_STEP_COUNTS[activity];
-  const completedStepCount = progress?.step ?? 0;
-  const statusTone = progress?.completed ? "green" : tone;
-  const statusLabel = t(`status.${getStatus(progress)}`, {
+  const statusTone = status === "completed" ? "green" : tone;
+  const statusLabel = t(`status.${status}`, {
+    context: activity,
     step: completedStepCount + 1,
     stepCount,
   });
@@ -39,10 +44,13 @@ export function ActivityCard({ activity, path, tone, illustration }) {
       onPress={() => router.navigate(path)}
     >
       <View style={styles.status}>
-        <AppText variant="label" color={progress && palettes[statusTone].text}>
+        <AppText
+          variant="label"
+          color={status === "notStarted" ? undefined : palettes[statusTone].text}
+        >
           {statusLabel}
         </AppText>
-        {progress?.completed && (
+        {status === "completed" && (
           <Icon name="checkmark-circle" size={15} color={palettes[statusTone].fill} />
         )}
       </View>

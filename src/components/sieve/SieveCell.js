@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent } from "react";
+import { memo, useEffect, useEffectEvent, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
@@ -34,8 +34,18 @@ export const SieveCell = memo(function SieveCell({
   onPress,
 }) {
   const { number, status, prime, errorCount } = cell;
-  const faceProps = { number, prime, fontSize, isCompact };
-  const face = <SieveCellFace {...faceProps} status={status} />;
+  // A cell that scrolls back into view must not flash for an earlier tap.
+  const [initialErrorCount] = useState(errorCount);
+  const faceProps = { number, fontSize, isCompact };
+  // SieveHighlights draws the outline of a highlighted cell.
+  const isMarked = status === "crossed" || status === "prime";
+  const face = (
+    <SieveCellFace
+      {...faceProps}
+      status={isMarked ? status : "unmarked"}
+      prime={isMarked ? prime : null}
+    />
+  );
 
   return (
     <Pressable
@@ -52,7 +62,7 @@ export const SieveCell = memo(function SieveCell({
       ) : (
         face
       )}
-      {errorCount > 0 && (
+      {errorCount > initialErrorCount && (
         <ErrorFlash key={errorCount}>
           <SieveCellFace {...faceProps} status="error" />
         </ErrorFlash>

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { colors, getPrimeTone, palettes, radii } from "../../helpers/theme";
+import { colors, getPrimeTone, palettes } from "../../helpers/theme";
 import { AppText } from "../AppText";
+import { getCellShape } from "./cellShape";
 
 function getFaceColors(status, prime) {
   const palette = palettes[getPrimeTone(prime)];
   switch (status) {
     case "unmarked":
       return { background: colors.surface, border: colors.border, text: colors.textPrimary };
-    case "highlighted":
-      return { background: colors.surface, border: palette.shade, text: colors.textPrimary };
     case "crossed":
       return { background: palette.tint, border: palette.border, text: palette.text };
     case "prime":
@@ -23,17 +22,15 @@ function getFaceColors(status, prime) {
   }
 }
 
-/** The drawing of a cell. `status` is that of the cell, or "error". */
+/** The drawing of a cell. `status` is "unmarked", "crossed", "prime" or "error". */
 export function SieveCellFace({ number, status, prime, fontSize, isCompact }) {
   const { background, border, text } = getFaceColors(status, prime);
-  const borderWidth = (isCompact ? 1 : 2) + (status === "highlighted" ? 1.5 : 0);
+  const shape = getCellShape(isCompact);
   const faceStyle = {
+    ...shape,
+    borderBottomWidth: shape.borderWidth + 1,
     backgroundColor: background,
     borderColor: border,
-    borderWidth,
-    borderBottomWidth: borderWidth + 1,
-    borderRadius: isCompact ? 8 : radii.cell,
-    margin: isCompact ? 1 : 3,
   };
 
   return (

@@ -1,76 +1,73 @@
-import { memo, useEffect, useMemo, useRef } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
-import { shallowEqual } from "react-redux";
 
-import { getRowIndex, splitIntoRows } from "../../domain/sieve/gridGeometry";
+import { getRenderedRowRange, getRowIndex, splitIntoRows } from "../../domain/sieve/gridGeometry";
 import { findSuggestedPrime, listActiveMultiples } from "../../domain/sieve/sieve";
 import { useSieveDragGesture } from "../../hooks/useSieveDragGesture";
-import { SieveCell } from "./SieveCell";
+import { SieveRow } from "./SieveRow";
 
-function areRowPropsEqual({ cells: previousCells, ...previousProps }, { cells, ...props }) {
-  return shallowEqual(previousCells, cells) && shallowEqual(previousProps, props);
-}
+/** The scroll offset is rounded to this distance, so that scrolling does not render each frame. */
+const SCROLL_OFFSET_STEP = 32;
 
-const SieveRow = memo(function SieveRow({ cells, height, ...cellProps }) {
-  return (
-    <View style={[styles.row, { height }]}>
-      {cells.map((cell) => (
-        <SieveCell key={cell.number} cell={cell} {...cellProps} />
-      ))}
-    </View>
-  );
-}, areRowPropsEqual);
-
-/** The scrolling grid. `layout` is the result of `useSieveLayout`. */
+/** The scrolling grid, with only the rows near the viewport. `layout` is from `useSieveLayout`. */
 export function SieveGrid({ sieve, layout, onTap, onDrag }) {
   const { t } = useTranslation("sieve");
   const scrollViewRef = useRef(null);
+  const [scrollOffset, setScrollOffset] = useState(0);
   const isMotionReduced = useReducedMotion();
   const { geometry, viewportHeight, fontSize, isCompact, isScrollable, onLayout } = layout;
   const isEnabled = sieve.activePrime !== null;
   const gesture = useSieveDragGesture({ geometry, isEnabled, isScrollable, onDrag });
   const statusLabels = useMemo(() => t("cellStatus", { returnObjects: true }), [t]);
+  const { startIndex, endIndex } = getRenderedRowRange(scrollOffset, viewportHeight, geometry);
+  const gridStyle = {
+    height: geometry.rowCount * geometry.cellHeight,
+    paddingTop: startIndex * geometry.cellHeight,
+  };
 
   // The first multiple of a new prime, then the next prime, can be outside the viewport.
   const targetNumber = listActiveMultiples(sieve)[0]?.number ?? findSuggestedPrime(sieve) ?? 1;
-  const scrollOffset = Math.max(
+  const targetOffset = Math.max(
     0,
     getRowIndex(targetNumber) * geometry.cellHeight - viewportHeight / 3,
   );
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
-  }, [targetNumber, scrollOffset, isMotionReduced]);
+    scrollViewRef.current.scrollTo({ y: targetOffset, animated: !isMotionReduced });
+  }, [targetNumber, targetOffset, isMotionReduced]);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    setScrollOffset(Math.round(contentOffset.y / SCROLL_OFFSET_STEP) * SCROLL_OFFSET_STEP);
+  }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       scrollEnabled={isScrollable}
       persistentScrollbar
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
       onLayout={onLayout}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View testID="number-grid" collapsable={false}>
-          {splitIntoRows(sieve.cells).map((cells, rowIndex) => (
-            <SieveRow
-              key={rowIndex}
-              cells={cells}
-              height={geometry.cellHeight}
-              fontSize={fontSize}
-              isCompact={isCompact}
-              statusLabels={statusLabels}
-              onPress={onTap}
-            />
-          ))}
+        <View testID="number-grid" collapsable={false} style={gridStyle}>
+          {splitIntoRows(sieve.cells)
+            .slice(startIndex, endIndex)
+            .map((cells) => (
+              <SieveRow
+                key={cells[0].number}
+                cells={cells}
+                height={geometry.cellHeight}
+                fontSize={fontSize}
+                isCompact={isCompact}
+                statusLabels={statusLabels}
+                onPress={onTap}
+              />
+            ))}
         </View>
       </GestureDetector>
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  // The first row has no cell for 1, so rows are aligned at their end.
-  row: { flexDirection: "row", justifyContent: "flex-end" },
-});

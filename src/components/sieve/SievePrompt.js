@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import {
   findSuggestedPrime,
-  isSieveInProgress,
+  isSieveStarted,
   listNumbersWithStatus,
 } from "../../domain/sieve/sieve";
 import { colors, getPrimeTone, palettes, spacing } from "../../helpers/theme";
@@ -14,7 +14,7 @@ import { HighlightedText } from "../HighlightedText";
 
 function getPromptName(sieve) {
   if (sieve.activePrime !== null) return "cross";
-  return isSieveInProgress(sieve) ? "select" : "goal";
+  return isSieveStarted(sieve) ? "select" : "goal";
 }
 
 /** The goal, then the next move. `isScrollable` selects the instruction for dragging. */

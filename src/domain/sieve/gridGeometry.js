@@ -1,11 +1,14 @@
 /** As in a hundred square, a row holds ten numbers and the first row starts at 1. */
 export const COLUMN_COUNT = 10;
 
+/** Rows rendered beyond each edge of the viewport, for scrolling and screen readers to move into. */
+const OVERSCAN_ROW_COUNT = 2;
+
 export function getRowIndex(number) {
   return Math.floor((number - 1) / COLUMN_COUNT);
 }
 
-function getColumnIndex(number) {
+export function getColumnIndex(number) {
   return (number - 1) % COLUMN_COUNT;
 }
 
@@ -14,6 +17,16 @@ export function splitIntoRows(cells) {
   return Array.from({ length: Math.ceil(cells.length / COLUMN_COUNT) }, (_, rowIndex) =>
     cells.slice(Math.max(0, rowIndex * COLUMN_COUNT - 1), (rowIndex + 1) * COLUMN_COUNT - 1),
   );
+}
+
+/** Returns the rows to render, from `startIndex` to `endIndex` excluded. */
+export function getRenderedRowRange(scrollOffset, viewportHeight, { cellHeight, rowCount }) {
+  const top = Math.max(0, Math.min(scrollOffset, rowCount * cellHeight - viewportHeight));
+  const bottom = top + viewportHeight;
+  return {
+    startIndex: Math.max(0, Math.floor(top / cellHeight) - OVERSCAN_ROW_COUNT),
+    endIndex: Math.min(rowCount, Math.ceil(bottom / cellHeight) + OVERSCAN_ROW_COUNT),
+  };
 }
 
 /** Returns the number under the point `{ x, y }`, or the nearest one if it is outside the grid. */

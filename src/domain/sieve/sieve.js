@@ -1,6 +1,5 @@
 import { divideWithRemainder } from "../arithmetic/divisors";
 import { findSmallestPrimeFactor, isPrime, listPrimesBelow } from "../arithmetic/primes";
-import { ACTIVITY_STEP_COUNTS } from "../records/activityProgress";
 
 export const SIEVE_SIZES = [100, 200, 400];
 
@@ -13,6 +12,7 @@ const MIN_MANUAL_CROSS_COUNT = 5;
  * Returns an unmarked sieve from 2 to `maxNumber`.
  * - A cell's `status` is "unmarked", "highlighted", "crossed" or "prime". Its `prime` is the prime
  *   that marked it, and `errorCount` counts the wrong taps on it. Updates keep unchanged cells.
+ * - `selectedPrimes` are the primes that the pupil tapped, in order.
  * - `activePrime` is the prime whose multiples are highlighted, or `null`.
  * - `outcome` describes the latest move as `{ code, number, division }`; the last two depend on `code`.
  */
@@ -24,7 +24,15 @@ export function createSieve(maxNumber) {
     errorCount: 0,
   }));
   const compositeCount = cells.length - listPrimesBelow(maxNumber + 1).length;
-  return { maxNumber, cells, compositeCount, crossedCount: 0, activePrime: null, outcome: null };
+  return {
+    maxNumber,
+    cells,
+    compositeCount,
+    crossedCount: 0,
+    selectedPrimes: [],
+    activePrime: null,
+    outcome: null,
+  };
 }
 
 export function listNumbersWithStatus(sieve, status) {
@@ -35,13 +43,8 @@ export function isSieveFinished(sieve) {
   return sieve.crossedCount === sieve.compositeCount;
 }
 
-export function isSieveInProgress(sieve) {
-  return !isSieveFinished(sieve) && sieve.cells.some((cell) => cell.status === "prime");
-}
-
-/** Returns the number of whole quarters of the composites that are crossed. */
-export function countCompletedSteps(sieve) {
-  return Math.floor((sieve.crossedCount * ACTIVITY_STEP_COUNTS.sieve) / sieve.compositeCount);
+export function isSieveStarted(sieve) {
+  return sieve.selectedPrimes.length > 0;
 }
 
 /** Returns the smallest unmarked number, which is prime, or `undefined` if there is none. */
@@ -79,6 +82,7 @@ function selectPrime(sieve, prime) {
   return {
     ...sieve,
     cells,
+    selectedPrimes: [...sieve.selectedPrimes, prime],
     activePrime: hasMultiples ? prime : null,
     outcome: { code: hasMultiples ? "primeSelected" : "noMultipleLeft", number: prime },
   };
@@ -116,9 +120,12 @@ export function crossNumbers(sieve, numbers) {
   return { ...nextSieve, outcome: { code: "crossed", number, division } };
 }
 
-export function crossRemainingMultiples(sieve) {
-  if (!canCrossRemainingMultiples(sieve)) return sieve;
+export function crossHighlightedNumbers(sieve) {
   return crossNumbers(sieve, listNumbersWithStatus(sieve, "highlighted"));
+}
+
+export function crossRemainingMultiples(sieve) {
+  return canCrossRemainingMultiples(sieve) ? crossHighlightedNumbers(sieve) : sieve;
 }
 
 /** Applies a tap on `number`. A tap on a crossed number or on a found prime is never an error. */

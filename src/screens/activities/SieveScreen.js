@@ -9,7 +9,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { SieveGrid } from "../../components/sieve/SieveGrid";
 import { SievePanel } from "../../components/sieve/SievePanel";
 import { SieveSizePicker } from "../../components/sieve/SieveSizePicker";
-import { isSieveInProgress } from "../../domain/sieve/sieve";
+import { isSieveStarted } from "../../domain/sieve/sieve";
 import { spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { useSieve } from "../../hooks/useSieve";
@@ -18,11 +18,10 @@ import { useSieveLayout } from "../../hooks/useSieveLayout";
 export function SieveScreen() {
   const { t } = useTranslation("sieve");
   const { height, isWide, isLandscape } = useLayout();
-  const { sieve, tapCell, dragOverCells, crossRemainingCells, changeSize, restartActivity } =
+  const { sieve, restartCount, tapCell, dragOverCells, crossRemainingCells, restartSieve } =
     useSieve();
   const [pendingSize, setPendingSize] = useState(null);
   const { maxNumber } = sieve;
-  const isInProgress = isSieveInProgress(sieve);
   const gridLayout = useSieveLayout(maxNumber);
   const isSizePickerInHeader = isWide || isLandscape;
   // A fixed height keeps the cells still while the panel below them changes.
@@ -30,13 +29,13 @@ export function SieveScreen() {
 
   function handleSelectSize(size) {
     if (size === maxNumber) return;
-    if (isInProgress) setPendingSize(size);
-    else changeSize(size);
+    if (isSieveStarted(sieve)) setPendingSize(size);
+    else restartSieve(size);
   }
 
   function handleConfirmSize() {
     setPendingSize(null);
-    changeSize(pendingSize);
+    restartSieve(pendingSize);
   }
 
   const sizePicker = <SieveSizePicker size={maxNumber} onChange={handleSelectSize} />;
@@ -45,11 +44,17 @@ export function SieveScreen() {
     <Screen>
       <ScreenHeader title={t("title")}>
         {isSizePickerInHeader && sizePicker}
-        <RestartButton onRestart={restartActivity} />
+        <RestartButton onRestart={() => restartSieve(maxNumber)} />
       </ScreenHeader>
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <View style={isLandscape ? styles.flexiblePane : portraitGridStyle}>
-          <SieveGrid sieve={sieve} layout={gridLayout} onTap={tapCell} onDrag={dragOverCells} />
+          <SieveGrid
+            key={restartCount}
+            sieve={sieve}
+            layout={gridLayout}
+            onTap={tapCell}
+            onDrag={dragOverCells}
+          />
         </View>
         <SievePanel
           sieve={sieve}

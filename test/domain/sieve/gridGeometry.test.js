@@ -1,5 +1,6 @@
 import {
   findNumberAtPoint,
+  getRenderedRowRange,
   listNumbersOnSegment,
   splitIntoRows,
 } from "../../../src/domain/sieve/gridGeometry";
@@ -31,4 +32,12 @@ test.each([
   [3, 21, [3, 12, 21]],
 ])("the segment from %i to %i skips no cell", (startNumber, endNumber, expectedNumbers) => {
   expect(listNumbersOnSegment(startNumber, endNumber)).toEqual(expectedNumbers);
+});
+
+test.each([
+  ["at the top", 0, { startIndex: 0, endIndex: 12 }],
+  ["in the middle", 615, { startIndex: 18, endIndex: 33 }],
+  ["past the end", 5000, { startIndex: 28, endIndex: 40 }],
+])("the rendered rows %s cover the viewport and two more rows", (_, offset, expectedRange) => {
+  expect(getRenderedRowRange(offset, 300, { ...GEOMETRY, rowCount: 40 })).toEqual(expectedRange);
 });

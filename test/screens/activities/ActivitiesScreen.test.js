@@ -7,6 +7,7 @@ const collections = {
   activityProgress: [
     { id: "sieve", activity: "sieve", step: 4, completed: true, updatedAt },
     { id: "gears", activity: "gears", step: 2, completed: false, updatedAt },
+    { id: "syracuse", activity: "syracuse", step: 3, completed: false, updatedAt },
   ],
 };
 
@@ -38,7 +39,8 @@ test("a fresh install shows four activities that are not started", async () => {
 test.each([
   ["Sieve of Eratosthenes", "Completed"],
   ["Gears", "Step 3 of 3"],
-  ["Syracuse", "Not started"],
+  ["Irreducible fractions", "Not started"],
+  ["Syracuse", "Question 4 of 10"],
 ])("the card %s shows its saved progress: %s", async (title, expectedStatus) => {
   await renderApp("/", { collections });
 
