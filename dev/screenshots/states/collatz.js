@@ -1,5 +1,6 @@
 const PATH = "/syracuse";
 const QUESTIONS_PATH = "/syracuse/questions";
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 async function calculateSequence({ fill, press, t }, startValue) {
   await fill(t("collatz:startValue"), String(startValue));
@@ -13,8 +14,9 @@ async function submitNumbers({ page, press, t }, answers) {
   }
 }
 
-function selectChoice({ press, t }, questionId, choice) {
-  return press(t(`collatz:questions.${questionId}.choices.${choice}`));
+async function selectChoice({ page, press, t }, questionId, choice) {
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  await press(t(`collatz:questions.${questionId}.choices.${choice}`));
 }
 
 function scrollToChart({ page }) {

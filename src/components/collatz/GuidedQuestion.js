@@ -38,6 +38,7 @@ export function GuidedQuestion({ questionIndex, onContinue }) {
   const { question, attempt, answerQuestion, showSolution } = useCollatzQuestion(questionIndex);
   const { chains, charts } = getQuestionFigure(question, attempt);
   const figure = <QuestionFigure charts={charts} />;
+  const isFigureFirst = isWide || isLandscape;
 
   return (
     <SplitLayout
@@ -46,7 +47,7 @@ export function GuidedQuestion({ questionIndex, onContinue }) {
       start={
         <>
           <QuestionPrompt question={question} chains={chains} />
-          {isWide && figure}
+          {isFigureFirst && figure}
         </>
       }
       end={
@@ -66,7 +67,7 @@ export function GuidedQuestion({ questionIndex, onContinue }) {
               onContinue={onContinue}
             />
           )}
-          {!isWide && figure}
+          {!isFigureFirst && figure}
         </>
       }
     />

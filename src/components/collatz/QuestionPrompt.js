@@ -12,12 +12,12 @@ import { TermChain } from "./TermChain";
 /** `chains` are those of `getQuestionFigure`. */
 export function QuestionPrompt({ question: { id, values }, chains }) {
   const { t } = useTranslation("collatz");
-  const { isWide, isShort } = useLayout();
+  const { isWide } = useLayout();
   const text = t(`questions.${id}.prompt`, values);
   useAnnouncement(text.replaceAll("*", ""));
 
   return (
-    <HeroPanel style={[!isWide && styles.compactPanel, isShort && styles.shortPanel]}>
+    <HeroPanel style={!isWide && styles.compactPanel}>
       <HighlightedText
         text={text}
         variant="title"
@@ -46,6 +46,5 @@ export function QuestionPrompt({ question: { id, values }, chains }) {
 
 const styles = StyleSheet.create({
   compactPanel: { padding: 20, gap: 6 },
-  shortPanel: { flexGrow: 1, justifyContent: "center" },
   chains: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xxl, rowGap: spacing.sm },
 });

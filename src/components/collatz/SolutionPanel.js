@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { palettes } from "../../helpers/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
@@ -18,6 +19,7 @@ const APPEARANCES = {
 export function SolutionPanel({ question: { id, values }, status, isLast, onContinue }) {
   const { t } = useTranslation("collatz");
   const { isWide } = useLayout();
+  const handleContinue = useDoubleTapGuard(onContinue);
   const { tone, icon } = APPEARANCES[status];
   const { fill, text } = palettes[tone];
   const title = t(`answer.${status}`);
@@ -39,7 +41,7 @@ export function SolutionPanel({ question: { id, values }, status, isLast, onCont
         label={t(isLast ? "answer.finish" : "answer.next")}
         icon="arrow-forward"
         tone="green"
-        onPress={onContinue}
+        onPress={handleContinue}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { colors } from "../../helpers/theme";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
@@ -15,6 +16,7 @@ const ILLUSTRATION_WIDTH_RATIO = 0.27;
 export function ChallengeSetup({ seed, onSeedChange, onStart }) {
   const { t } = useTranslation("gears");
   const { width } = useLayout();
+  const handleStart = useDoubleTapGuard(onStart);
 
   return (
     <SetupLayout
@@ -28,7 +30,7 @@ export function ChallengeSetup({ seed, onSeedChange, onStart }) {
       }
       rules={[t("setup.draw"), t("setup.goal")]}
       tone="green"
-      onStart={onStart}
+      onStart={handleStart}
     >
       <Card title={t("common:seed.label")}>
         <AppText variant="secondary">{t("setup.seedHelp")}</AppText>

@@ -5,14 +5,13 @@ import { SegmentedControl } from "../SegmentedControl";
 
 const STEPS = [1, 2, 3];
 
-/** A step can be opened once the previous one is completed. `step` is `null` on the summary. */
-export function StepSelector({ step, completedStepCount, onChange }) {
+/** Any step can be opened, so that a whole class can go to the challenge. `step` is `null` on the summary. */
+export function StepSelector({ step, onChange }) {
   const { t } = useTranslation("gears");
   const { isWide } = useLayout();
   const options = STEPS.map((value) => ({
     value,
     label: t(`${isWide ? "steps" : "shortSteps"}.${value}`),
-    disabled: value > completedStepCount + 1,
   }));
 
   return (

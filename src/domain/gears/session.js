@@ -20,8 +20,13 @@ export function getToothCounts({ step, exerciseIndex, challenge }) {
   return step === CHALLENGE_STEP ? challenge : GUIDED_EXERCISES[step][exerciseIndex];
 }
 
-export function isLastExerciseOfStep({ step, exerciseIndex }) {
+function isLastExerciseOfStep({ step, exerciseIndex }) {
   return step === CHALLENGE_STEP || exerciseIndex === GUIDED_EXERCISES[step].length - 1;
+}
+
+/** Progress counts the steps solved in order: a step solved ahead must not complete those before. */
+export function isProgressAdvancedBySolution(session, completedStepCount) {
+  return isLastExerciseOfStep(session) && session.step === completedStepCount + 1;
 }
 
 function openStep(session, step) {

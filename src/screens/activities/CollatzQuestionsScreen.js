@@ -9,7 +9,7 @@ import { ProgressBar } from "../../components/ProgressBar";
 import { RestartButton } from "../../components/RestartButton";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { activityRestarted, selectActivityProgress } from "../../context/activityProgressSlice";
+import { activityRestarted, selectCompletedStepCount } from "../../context/activityProgressSlice";
 import { QUESTIONS } from "../../domain/collatz/questions";
 import { useLayout } from "../../hooks/useLayout";
 import { usePlaySound } from "../../hooks/usePlaySound";
@@ -19,9 +19,7 @@ export function CollatzQuestionsScreen() {
   const dispatch = useDispatch();
   const playSound = usePlaySound();
   const { isWide, isLandscape } = useLayout();
-  const answeredCount = useSelector(
-    (state) => selectActivityProgress(state, "syracuse")?.step ?? 0,
-  );
+  const answeredCount = useSelector((state) => selectCompletedStepCount(state, "syracuse"));
   // An answered question stays on screen with its solution, so the index can lag the saved step.
   const [questionIndex, setQuestionIndex] = useState(answeredCount);
   const [restartCount, setRestartCount] = useState(0);

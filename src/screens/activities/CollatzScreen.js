@@ -18,17 +18,16 @@ export function CollatzScreen() {
   const router = useRouter();
   const { isWide, isLandscape } = useLayout();
   const isNarrow = !isWide && !isLandscape;
-  const questionsButtonProps = {
-    label: t("questionsTitle"),
-    icon: "bulb",
-    tone: "yellow",
-    onPress: () => router.navigate("/syracuse/questions"),
-  };
 
   return (
     <Screen>
       <ScreenHeader title={t("title")} subtitle={isNarrow ? undefined : t("goal")}>
-        <Button {...questionsButtonProps} isIconOnly={isNarrow} />
+        <Button
+          label={t(isNarrow ? "shortQuestionsTitle" : "questionsTitle")}
+          icon={isNarrow ? undefined : "bulb"}
+          tone="yellow"
+          onPress={() => router.navigate("/syracuse/questions")}
+        />
       </ScreenHeader>
       <Calculator
         fields={{ startValue: { label: t("startValue"), ...START_VALUE_RANGE } }}
@@ -40,12 +39,7 @@ export function CollatzScreen() {
           message: t("placeholder.message"),
           examples: EXAMPLES,
         }}
-        renderResult={({ startValue }) => (
-          <>
-            <CollatzResult startValue={startValue} />
-            {isNarrow && <Button {...questionsButtonProps} label={t("answerQuestions")} />}
-          </>
-        )}
+        renderResult={({ startValue }) => <CollatzResult startValue={startValue} />}
       />
     </Screen>
   );

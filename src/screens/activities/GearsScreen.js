@@ -12,13 +12,13 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import {
   activityRestarted,
   activityStepCompleted,
-  selectActivityProgress,
+  selectCompletedStepCount,
 } from "../../context/activityProgressSlice";
 import { CHALLENGE_STEP } from "../../domain/gears/exercises";
 import {
   createSession,
   getToothCounts,
-  isLastExerciseOfStep,
+  isProgressAdvancedBySolution,
   reduceSession,
 } from "../../domain/gears/session";
 import { createSeed } from "../../helpers/createSeed";
@@ -32,9 +32,7 @@ export function GearsScreen() {
   const dispatch = useDispatch();
   const playSound = usePlaySound();
   const { isLandscape } = useLayout();
-  const completedStepCount = useSelector(
-    (state) => selectActivityProgress(state, ACTIVITY)?.step ?? 0,
-  );
+  const completedStepCount = useSelector((state) => selectCompletedStepCount(state, ACTIVITY));
   const [session, updateSession] = useReducer(reduceSession, completedStepCount, createSession);
   const toothCounts = getToothCounts(session);
 
@@ -43,7 +41,7 @@ export function GearsScreen() {
   }
 
   function handleSolve() {
-    if (!isLastExerciseOfStep(session)) return;
+    if (!isProgressAdvancedBySolution(session, completedStepCount)) return;
     dispatch(activityStepCompleted({ activity: ACTIVITY, step: session.step }));
   }
 
@@ -58,16 +56,15 @@ export function GearsScreen() {
   }
 
   const stepSelector = (
-    <StepSelector
-      step={session.isFinished ? null : session.step}
-      completedStepCount={completedStepCount}
-      onChange={openStep}
-    />
+    <StepSelector step={session.isFinished ? null : session.step} onChange={openStep} />
   );
 
   return (
     <Screen>
-      <ScreenHeader title={t("activities:gears.title")} subtitle={t("goal")}>
+      <ScreenHeader
+        title={t("activities:gears.title")}
+        subtitle={t("activities:gears.description")}
+      >
         {isLandscape && stepSelector}
         <RestartButton onRestart={handleRestart} />
       </ScreenHeader>

@@ -6,7 +6,8 @@ import {
   collatzQuestion6,
   collatzQuestion7,
   collatzQuestion8,
-} from "../../../dev/scenarios/collatz";
+} from "../../../dev/scenarios/activities";
+import { pressAfterDelay } from "../../support/playGames";
 import {
   PHONE,
   enterText,
@@ -23,7 +24,7 @@ const URL = "/syracuse/questions";
 async function submitAnswers(answers) {
   for (const answer of answers) {
     if (typeof answer === "number") fireEvent.changeText(screen.getByDisplayValue(""), `${answer}`);
-    await press(typeof answer === "number" ? "Check" : answer);
+    await pressAfterDelay(typeof answer === "number" ? "Check" : answer);
   }
 }
 
@@ -44,7 +45,7 @@ test("the ten questions are played to the summary, with wrong answers on the way
 
   for (const [index, answers] of answersByQuestion.entries()) {
     await submitAnswers(answers);
-    await press(index < 9 ? "Next question" : "See the summary");
+    await pressAfterDelay(index < 9 ? "Next question" : "See the summary");
   }
 
   expect(screen.getByText("You have answered all ten questions!")).toBeOnTheScreen();
@@ -96,6 +97,24 @@ test("after a wrong answer, the solution can be shown and completes the question
     screen.getByText(/26 flies for 10 steps, 27 for 111, and 28 for only 18/),
   ).toBeOnTheScreen();
   expect(storage.getCollection("activityProgress")).toMatchObject([{ step: 7 }]);
+});
+
+test("a double tap on Check does not skip the solution", async () => {
+  await renderApp(URL, collatzQuestion3);
+  await submitAnswers([8]);
+
+  await press("Next question");
+
+  expect(screen.getByText("Question 3 of 10")).toBeOnTheScreen();
+});
+
+test("a double tap on Next question does not answer the following one", async () => {
+  await renderApp(URL, collatzQuestion6);
+  await submitAnswers([16, 52, "Next question"]);
+
+  await press("No, not always");
+
+  expect(screen.queryByText("Well done!")).toBeNull();
 });
 
 test("each compared flight can be drawn", async () => {
