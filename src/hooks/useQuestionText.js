@@ -4,8 +4,9 @@ import { useFormat } from "./useFormat";
 import { useRuleExplanation } from "./useRuleExplanation";
 
 /**
- * Returns a function that translates a bundled question to `{ prompt, choices, explanation }`.
- * `prompt` marks its key words with asterisks, for HighlightedText.
+ * Returns a function that translates a bundled question to
+ * `{ prompt, spokenPrompt, choices, explanation }`. `prompt` marks its key words with asterisks, for
+ * HighlightedText; `spokenPrompt` omits them, for screen readers.
  */
 export function useQuestionText() {
   const { t } = useTranslation("questions");
@@ -25,8 +26,10 @@ export function useQuestionText() {
       Object.entries(values).map(([name, value]) => [name, formatValue(value)]),
     );
     const ruleText = rule && explainRule(rule.n, rule.divisor);
+    const prompt = t(`${kind}.prompt`, texts);
     return {
-      prompt: t(`${kind}.prompt`, texts),
+      prompt,
+      spokenPrompt: prompt.replaceAll("*", ""),
       choices: choices.map(formatValue),
       explanation: t(`${kind}.explanation`, { ...texts, rule: ruleText }),
     };

@@ -51,7 +51,7 @@ export function ProjectedQuestion({ question, isAnswerShown = false, renderChoic
   const layout = useLayout();
   const scrollRef = useRef(null);
   const getQuestionText = useQuestionText();
-  const { prompt, choices, explanation } = getQuestionText(question);
+  const { prompt, spokenPrompt, choices, explanation } = getQuestionText(question);
   const metrics = getMetrics(layout, isAnswerShown);
   const { gap, isFixedSize } = metrics;
   const hasTwoColumns = layout.isWide && layout.isLandscape;
@@ -61,7 +61,7 @@ export function ProjectedQuestion({ question, isAnswerShown = false, renderChoic
         [2, 3],
       ]
     : [[0], [1], [2], [3]];
-  useAnnouncement(isAnswerShown ? explanation : prompt.replaceAll("*", ""));
+  useAnnouncement(isAnswerShown ? explanation : spokenPrompt);
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });

@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -8,21 +7,17 @@ import { getQuestion } from "../../domain/quiz/questionBank";
 import { colors } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
-import { ProgressBar } from "../ProgressBar";
-import { ScreenHeader } from "../ScreenHeader";
+import { ProjectedHeader } from "./ProjectedHeader";
 import { ProjectedQuestion } from "./ProjectedQuestion";
 import { RunControls } from "./RunControls";
 import { TopicChip } from "./TopicChip";
 
 /** The current question of an unfinished `session`, between its progress and its controls. */
 export function RunningQuiz({ session }) {
-  const { t } = useTranslation("quiz");
   const dispatch = useDispatch();
   const { isWide, isShort } = useLayout();
   const { id: sessionId, classLabel, status, questionIds, currentQuestionIndex } = session;
   const question = getQuestion(questionIds[currentQuestionIndex]);
-  const number = currentQuestionIndex + 1;
-  const total = questionIds.length;
 
   useEffect(() => {
     if (status === "draft") dispatch(questionShown({ sessionId, questionIndex: 0 }));
@@ -30,16 +25,7 @@ export function RunningQuiz({ session }) {
 
   return (
     <>
-      <ScreenHeader navigation="close">
-        <AppText
-          variant="number"
-          weight="black"
-          size={isWide ? 36 : 21}
-          aria-label={t("run.position", { number, total })}
-        >
-          {`${number} / ${total}`}
-        </AppText>
-        <ProgressBar ratio={number / total} style={styles.progress} />
+      <ProjectedHeader questionIndex={currentQuestionIndex} questionCount={questionIds.length}>
         {(isWide || isShort) && (
           <>
             <AppText
@@ -54,7 +40,7 @@ export function RunningQuiz({ session }) {
             <TopicChip topic={question.topic} />
           </>
         )}
-      </ScreenHeader>
+      </ProjectedHeader>
       <ProjectedQuestion question={question} />
       <RunControls
         session={session}
@@ -65,4 +51,4 @@ export function RunningQuiz({ session }) {
   );
 }
 
-const styles = StyleSheet.create({ progress: { flex: 1 }, classLabel: { maxWidth: "20%" } });
+const styles = StyleSheet.create({ classLabel: { maxWidth: "20%" } });

@@ -27,7 +27,7 @@ function describeProgress(t, session, resultCount) {
   if (status === "running") return t("run.position", { number: currentQuestionIndex + 1, total });
 
   const results =
-    resultCount === 0 ? t("list.noResults") : t("list.pupilCount", { count: resultCount });
+    resultCount === 0 ? t("list.noResults") : t("report:pupilCount", { count: resultCount });
   return `${t("questionCount", { count: shownQuestionCount })} · ${results}`;
 }
 

@@ -6,13 +6,11 @@ import { spacing } from "../../helpers/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLayout } from "../../hooks/useLayout";
 import { useWakeLock } from "../../hooks/useWakeLock";
-import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Chip } from "../Chip";
-import { ProgressBar } from "../ProgressBar";
+import { ProjectedHeader } from "../quiz/ProjectedHeader";
 import { ProjectedQuestion } from "../quiz/ProjectedQuestion";
 import { Screen } from "../Screen";
-import { ScreenHeader } from "../ScreenHeader";
 import { ChoiceCount } from "./ChoiceCount";
 
 /** Steps through the questions of `analyses`, which hold counts and no pupil's label. */
@@ -25,9 +23,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
   useWakeLock();
 
   const analysis = analyses[questionIndex];
-  const number = questionIndex + 1;
-  const total = analyses.length;
-  const isLast = number === total;
+  const isLast = questionIndex === analyses.length - 1;
   const hasSpread = isAnswerShown && analysis.successRatio !== null;
 
   function showQuestion(index) {
@@ -37,16 +33,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
 
   return (
     <Screen isFullScreen>
-      <ScreenHeader navigation="close">
-        <AppText
-          variant="number"
-          weight="black"
-          size={isWide ? 36 : 21}
-          aria-label={t("quiz:run.position", { number, total })}
-        >
-          {`${number} / ${total}`}
-        </AppText>
-        <ProgressBar ratio={number / total} style={styles.flexible} />
+      <ProjectedHeader questionIndex={questionIndex} questionCount={analyses.length}>
         {hasSpread && (
           <Chip
             label={`${t("noAnswer")} · ${analysis.unansweredCount}`}
@@ -55,7 +42,7 @@ export function ProjectedCorrection({ analyses, initialIndex }) {
             style={styles.chip}
           />
         )}
-      </ScreenHeader>
+      </ProjectedHeader>
       <ProjectedQuestion
         question={analysis.question}
         isAnswerShown={isAnswerShown}

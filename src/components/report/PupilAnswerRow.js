@@ -40,7 +40,7 @@ export const PupilAnswerRow = memo(function PupilAnswerRow({
 }) {
   const { t } = useTranslation("report");
   const getQuestionText = useQuestionText();
-  const { prompt, choices } = getQuestionText(question);
+  const { prompt, spokenPrompt, choices } = getQuestionText(question);
   const number = questionIndex + 1;
   const outcome = getOutcome(answer, question);
   const { tone, icon } = OUTCOMES[outcome];
@@ -50,7 +50,7 @@ export const PupilAnswerRow = memo(function PupilAnswerRow({
   const expectedText = t("pupil.expectedAnswer", { answer: formatChoice(question.correctIndex) });
   const note = isScored ? outcome !== "correct" && expectedText : t("pupil.notScored");
   const descriptionParts = [
-    prompt.replaceAll("*", ""),
+    spokenPrompt,
     answerText,
     answer !== null && t(`pupil.${outcome}`),
     note,

@@ -38,7 +38,7 @@ const QuestionRow = memo(function QuestionRow({ sessionId, analysis, isExpanded,
   const { formatPercent } = useFormat();
   const getQuestionText = useQuestionText();
   const { question, questionIndex, successRatio, choiceCounts, unansweredCount } = analysis;
-  const { prompt } = getQuestionText(question);
+  const { prompt, spokenPrompt } = getQuestionText(question);
   const isScored = successRatio !== null;
   const percent = isScored ? formatPercent(successRatio) : MISSING_VALUE;
   const number = questionIndex + 1;
@@ -47,7 +47,7 @@ const QuestionRow = memo(function QuestionRow({ sessionId, analysis, isExpanded,
     <View>
       <ListRow
         label={t("questionNumber", { number })}
-        description={`${isScored ? percent : t("pupil.notScored")}, ${prompt.replaceAll("*", "")}`}
+        description={`${isScored ? percent : t("pupil.notScored")}, ${spokenPrompt}`}
         aria-expanded={isExpanded}
         style={styles.row}
         onPress={() => onExpand(isExpanded ? null : questionIndex)}

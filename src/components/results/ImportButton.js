@@ -5,7 +5,7 @@ import { Button } from "../Button";
 import { ImportDialog } from "./ImportDialog";
 
 /** Imports a results file into `session`. With `areNamesHidden`, dialogs show names on request. */
-export function ImportButton({ session, areNamesHidden = false, isIconOnly = false, style }) {
+export function ImportButton({ session, areNamesHidden, isIconOnly }) {
   const { t } = useTranslation("resultsFile");
   const { prompt, startImport, confirmKey, resolveDuplicates, dismissPrompt } =
     useResultsImport(session);
@@ -18,7 +18,6 @@ export function ImportButton({ session, areNamesHidden = false, isIconOnly = fal
         tone="green"
         isIconOnly={isIconOnly}
         onPress={startImport}
-        style={style}
       />
       {prompt && (
         <ImportDialog
