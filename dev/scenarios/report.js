@@ -8,8 +8,6 @@ function createScenario(sessionFields, listAnswers = () => []) {
   return { collections: { quizSessions: [session], pupilResults } };
 }
 
-export const reportUnfinished = createScenario({ status: "running", shownQuestionCount: 7 });
-
 export const reportBeforeImport = createScenario({});
 
 export const reportFullClass = createScenario({}, (session) =>

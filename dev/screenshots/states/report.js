@@ -17,7 +17,6 @@ function showAnswer({ press, t }) {
 module.exports = [
   { ...REPORT, name: "report" },
   { ...REPORT, name: "report-before-import", scenario: "reportBeforeImport" },
-  { ...REPORT, name: "report-unfinished", scenario: "reportUnfinished" },
   { ...REPORT, name: "report-all-correct", scenario: "reportAllCorrect" },
   { ...LARGEST_REPORT, name: "report-largest", prepareCapture: scrollToViews },
   {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
 import { useQuestionText } from "../../hooks/useQuestionText";
@@ -8,6 +8,7 @@ import { useReportLayout } from "../../hooks/useReportLayout";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
 import { SegmentedControl } from "../SegmentedControl";
+import { AnswerKeyButton } from "./AnswerKeyButton";
 import { Pane } from "./Pane";
 import { ProjectButton } from "./ProjectButton";
 import { QuestionAnalysis } from "./QuestionAnalysis";
@@ -65,7 +66,10 @@ export function PriorityCard({ sessionId, report, style }) {
           />
         )}
       </Pane>
-      <ProjectButton sessionId={sessionId} />
+      <View style={styles.actions}>
+        <ProjectButton sessionId={sessionId} style={styles.action} />
+        <AnswerKeyButton sessionId={sessionId} style={styles.action} />
+      </View>
     </Card>
   );
 }
@@ -74,4 +78,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, gap: 10 },
   fullWidth: { width: "100%" },
   content: { gap: spacing.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

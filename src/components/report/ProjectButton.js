@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../Button";
 
 /** Opens the projected correction, at `questionIndex` if given. */
-export function ProjectButton({ sessionId, questionIndex }) {
+export function ProjectButton({ sessionId, questionIndex, style }) {
   const { t } = useTranslation("report");
   const router = useRouter();
   const isWholeQuiz = questionIndex === undefined;
@@ -14,6 +14,7 @@ export function ProjectButton({ sessionId, questionIndex }) {
     <Button
       label={t(isWholeQuiz ? "actions.project" : "actions.projectQuestion")}
       icon="easel-outline"
+      style={style}
       onPress={() => router.navigate(`/correction/${sessionId}${query}`)}
     />
   );

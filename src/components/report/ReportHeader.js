@@ -15,11 +15,9 @@ export function ReportHeader({ session, results, children }) {
   const { isWide } = useLayout();
   const { isNarrow } = useReportLayout();
   const absentCount = results.filter(isAbsent).length;
-  const questionCount =
-    session.status === "finished" ? session.shownQuestionCount : session.questionIds.length;
   const summaryParts = [
     formatDate(session.createdAt),
-    t("quiz:questionCount", { count: questionCount }),
+    t("quiz:questionCount", { count: session.shownQuestionCount }),
     results.length > 0 && t("pupilCount", { count: results.length }),
   ];
   const absences = absentCount > 0 ? ` ${t("absentCount", { count: absentCount })}` : "";

@@ -9,7 +9,6 @@ import { ClassReport } from "../../components/report/ClassReport";
 import { EmptyReport } from "../../components/report/EmptyReport";
 import { ReportHeader } from "../../components/report/ReportHeader";
 import { ReuseButton } from "../../components/report/ReuseButton";
-import { UnfinishedQuiz } from "../../components/report/UnfinishedQuiz";
 import { ImportButton } from "../../components/results/ImportButton";
 import { UnsavedResultsBanner } from "../../components/results/UnsavedResultsBanner";
 import { Screen } from "../../components/Screen";
@@ -30,9 +29,9 @@ export function ClassReportScreen() {
   const [isDeleting, setIsDeleting] = useState(false);
 
   // A deleted session leaves the store before its screen closes.
-  if (!session) return isDeleting ? <Screen /> : <NotFoundScreen />;
+  if (!session && isDeleting) return <Screen />;
+  if (session?.status !== "finished") return <NotFoundScreen />;
 
-  const isFinished = session.status === "finished";
   const namesSwitch = (
     <SwitchRow label={t("hideNames")} value={areNamesHidden} onChange={setAreNamesHidden} />
   );
@@ -40,10 +39,8 @@ export function ClassReportScreen() {
   return (
     <Screen>
       <ReportHeader session={session} results={results}>
-        {isFinished && isSplit && <ReuseButton sessionId={sessionId} />}
-        {isFinished && (
-          <ImportButton session={session} areNamesHidden={areNamesHidden} isIconOnly={isNarrow} />
-        )}
+        {isSplit && <ReuseButton sessionId={sessionId} />}
+        <ImportButton session={session} areNamesHidden={areNamesHidden} isIconOnly={isNarrow} />
         <Button
           isIconOnly
           icon="trash-outline"
@@ -52,11 +49,9 @@ export function ClassReportScreen() {
         />
       </ReportHeader>
       <UnsavedResultsBanner />
-      {!isFinished && <UnfinishedQuiz session={session} />}
-      {isFinished && results.length === 0 && (
+      {results.length === 0 ? (
         <EmptyReport session={session} namesSwitch={namesSwitch} />
-      )}
-      {isFinished && results.length > 0 && (
+      ) : (
         <ClassReport
           session={session}
           results={results}
