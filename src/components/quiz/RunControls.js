@@ -3,9 +3,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../Button";
 import { ConfirmDialog } from "../ConfirmDialog";
+
+/** Replaces Next, whose double tap must not project the key before the last question is answered. */
+function ShowAnswerKeyButton({ onPress, style }) {
+  const { t } = useTranslation("quiz");
+  const handlePress = useDoubleTapGuard(onPress);
+
+  return (
+    <Button
+      label={t("run.showAnswerKey")}
+      icon="key"
+      tone="yellow"
+      style={style}
+      onPress={handlePress}
+    />
+  );
+}
 
 /** Previous, Finish now and Next. On the last question, Next becomes the way to the answer key. */
 export function RunControls({ session, onShowQuestion, onFinish }) {
@@ -15,6 +32,7 @@ export function RunControls({ session, onShowQuestion, onFinish }) {
   const { questionIds, currentQuestionIndex, shownQuestionCount } = session;
   const isLastQuestion = currentQuestionIndex === questionIds.length - 1;
   const isSingleRow = isWide || isShort;
+  const forwardStyle = isSingleRow ? styles.trailingButton : styles.flexibleButton;
 
   const finishButton = (
     <Button
@@ -37,13 +55,17 @@ export function RunControls({ session, onShowQuestion, onFinish }) {
           onPress={() => onShowQuestion(currentQuestionIndex - 1)}
         />
         {isSingleRow && finishButton}
-        <Button
-          label={t(isLastQuestion ? "run.showAnswerKey" : "run.next")}
-          icon={isLastQuestion ? "key" : "arrow-forward"}
-          tone={isLastQuestion ? "yellow" : "green"}
-          style={isSingleRow ? styles.trailingButton : styles.flexibleButton}
-          onPress={isLastQuestion ? onFinish : () => onShowQuestion(currentQuestionIndex + 1)}
-        />
+        {isLastQuestion ? (
+          <ShowAnswerKeyButton style={forwardStyle} onPress={onFinish} />
+        ) : (
+          <Button
+            label={t("run.next")}
+            icon="arrow-forward"
+            tone="green"
+            style={forwardStyle}
+            onPress={() => onShowQuestion(currentQuestionIndex + 1)}
+          />
+        )}
       </View>
       {!isSingleRow && finishButton}
       {isConfirmingFinish && (

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
+import { getStorageKey } from "../../../src/context/persistence/collections";
 import { createClassResults, simulateClassAnswers } from "../../fixtures/createClassResults";
 import { createSession } from "../../fixtures/createSession";
 import { PHONE, press, pressInDialog, renderApp } from "../../support/renderApp";
@@ -78,10 +79,10 @@ test("a long list renders only its first rows", async () => {
 describe("deletion", () => {
   const session = createSession();
 
-  async function openConfirmation() {
+  async function openConfirmation(otherResults = []) {
     const services = await renderList(
       [session],
-      createClassResults(session, simulateClassAnswers(session, 3)),
+      [...createClassResults(session, simulateClassAnswers(session, 3)), ...otherResults],
     );
     await press("Delete the quiz");
     return services;
@@ -95,6 +96,37 @@ describe("deletion", () => {
     expect(listClassLabels()).toEqual([]);
     expect(storage.getCollection("quizSessions")).toEqual([]);
     expect(storage.getCollection("pupilResults")).toEqual([]);
+  });
+
+  test("writes the results before the sessions", async () => {
+    const { storage } = await openConfirmation();
+    const setSpy = jest.spyOn(storage, "set");
+
+    await pressInDialog("Delete");
+
+    expect(setSpy.mock.calls.map(([key]) => key)).toEqual(
+      ["pupilResults", "quizSessions"].map(getStorageKey),
+    );
+  });
+
+  test("leaves the stored session alone if only the write of the results fails", async () => {
+    const { storage } = await openConfirmation();
+    jest.spyOn(storage, "set").mockRejectedValueOnce(new Error("Simulated write failure."));
+
+    await pressInDialog("Delete");
+
+    expect(storage.getCollection("quizSessions")).toEqual([session]);
+  });
+
+  test("keeps the results whose session is missing", async () => {
+    const orphanResults = createClassResults({ ...session, id: "missing" }, [
+      ["Léa", "A".repeat(15)],
+    ]);
+    const { storage } = await openConfirmation(orphanResults);
+
+    await pressInDialog("Delete");
+
+    expect(storage.getCollection("pupilResults")).toEqual(orphanResults);
   });
 
   test("does nothing when cancelled", async () => {
