@@ -74,6 +74,10 @@ test.each([
   ["rules-03", 820, null],
   ["rules-02", 573, "falseConverse"],
   ["rules-05", 253, "digitSumRuleMisapplied"],
+  ["rules-28", 369, "digitSumRuleMisapplied"],
+  ["rules-28", 529, null],
+  ["rules-29", 153, "lastDigitRuleMisapplied"],
+  ["rules-30", 451, null],
 ])("in %s, the choice %d is tagged %s", (id, choice, expectedMisconception) => {
   const { choices, misconceptions } = getQuestion(id);
 

@@ -157,7 +157,7 @@ export const DIVISOR_QUESTIONS = [
   defineQuestion("divisors-25", "A", askDivisorCount(25, [1, 2, 5])),
   defineQuestion("divisors-26", "B", askDivisorCount(15, [2, 5, 15])),
   defineQuestion("divisors-27", "C", askDivisorCount(28, [4, 5, 7])),
-  defineQuestion("divisors-28", "D", askDivisorCount(24, [4, 6, 7])),
+  defineQuestion("divisors-28", "D", askDivisorCount(40, [4, 6, 7])),
   defineQuestion("divisors-29", "A", askMultipleList(6, [2, 3, 5])),
   defineQuestion("divisors-30", "B", askMultipleList(8, [1, 3, 5])),
   defineQuestion("divisors-31", "C", askMultipleList(12, [2, 4, 5])),

@@ -90,24 +90,30 @@ function askRuleDivisor(n, answer, wrongChoices) {
 /** `a` has a last-digit rule and `b` a digit-sum rule. */
 function askBothDivisors([a, b], answer, wrongChoices) {
   const digitSum = applyDivisibilityRule(answer, b).testedValue;
+
+  // No single misconception explains a number that is divisible by neither.
+  function findFailedRuleMisconception(n) {
+    if (n % a === 0) return findMisconception(n, b);
+    return n % b === 0 ? findMisconception(n, a) : null;
+  }
+
   return {
     kind: "bothDivisors",
     values: { a, b, answer, digitSum, lastDigit: answer % 10 },
     answer,
-    distractors: wrongChoices.map((n) =>
-      createDistractor(n, findMisconception(n, n % a === 0 ? b : a)),
-    ),
+    distractors: wrongChoices.map((n) => createDistractor(n, findFailedRuleMisconception(n))),
   };
 }
 
 function askCounterexample([a, b], answer, wrongChoices) {
+  const isOtherRuleAnswer = (n) => isAcceptedByOtherRule(n, a) && !isAcceptedByOtherRule(n, b);
   return {
     kind: "counterexample",
     values: { a, b, answer, factor: answer / a },
     rule: { n: answer, divisor: b },
     answer,
     distractors: wrongChoices.map((n) =>
-      createDistractor(n, n % a === 0 ? null : findMisconception(n, a)),
+      createDistractor(n, isOtherRuleAnswer(n) ? getMisappliedRule(a) : null),
     ),
   };
 }
