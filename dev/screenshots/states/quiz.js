@@ -44,17 +44,6 @@ module.exports = [
   { name: "quiz-answer-key-longest", path: "/run/longest", scenario },
   { name: "quiz-answer-key-cut-short", path: "/run/cut-short", scenario },
   { name: "quiz-list", path: "/quiz", scenario },
-  {
-    name: "quiz-list-after-leaving",
-    path: "/quiz/new",
-    run: async ({ fill, press, t }) => {
-      await fill(t("quiz:setup.classLabel"), "5e B");
-      await press(t("quiz:setup.start"));
-      await press(t("quiz:run.next"));
-      await press(t("actions.close"));
-      await press(t("actions.quit"));
-    },
-  },
   { name: "quiz-list-empty", path: "/quiz" },
   {
     name: "quiz-list-delete-confirmation",

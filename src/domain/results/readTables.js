@@ -1,10 +1,23 @@
 import Papa from "papaparse";
 
+import { ResultsFileError } from "./ResultsFileError";
+
 const DELIMITERS = ["\t", ";", ","];
 // Control characters other than tab and line feed, and the zero-width space.
 const INVISIBLE_CHARACTERS = /(?![\t\n])\p{Cc}|\u200B/gu;
 // Unicode normalisation is quadratic in a run of combining marks.
 const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
+// Papa Parse slices the rest of the line at each misplaced quote, which is quadratic in a line such
+// as minified JSON. A fully quoted ZipGrade row of 100 questions has under 1,000 quotes.
+const MAX_LINE_QUOTE_COUNT = 4000;
+
+function countOccurrences(text, character) {
+  return text.split(character).length - 1;
+}
+
+function hasExcessQuotes(line) {
+  return line.length > MAX_LINE_QUOTE_COUNT && countOccurrences(line, '"') > MAX_LINE_QUOTE_COUNT;
+}
 
 function normalizeText(text) {
   return text
@@ -42,9 +55,11 @@ function readTable(text, delimiter) {
  */
 export function readTables(text) {
   const normalizedText = normalizeText(text);
+  if (normalizedText.split("\n").some(hasExcessQuotes)) throw new ResultsFileError("unknownFormat");
+
   return DELIMITERS.map((delimiter) => ({
     delimiter,
-    occurrenceCount: normalizedText.split(delimiter).length - 1,
+    occurrenceCount: countOccurrences(normalizedText, delimiter),
   }))
     .filter(({ occurrenceCount }) => occurrenceCount > 0)
     .sort((a, b) => b.occurrenceCount - a.occurrenceCount)

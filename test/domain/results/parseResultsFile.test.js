@@ -269,6 +269,13 @@ describe("refusals", () => {
     expect(getRefusal([" ".repeat(1024 * 1024 + 1)], 1)).toEqual({ code: "fileTooLarge" });
   });
 
+  test("a line can have 4,000 quotes", () => {
+    const writeLines = (quoteCount) => ["Nom;Q1", `Zoé;A${';""'.repeat(quoteCount / 2)}`];
+
+    expect(getRefusal(writeLines(4000), 1)).toBeNull();
+    expect(getRefusal(writeLines(4002), 1)).toEqual({ code: "unknownFormat" });
+  });
+
   test("columns are named as in a spreadsheet", () => {
     expect([1, 26, 27, 52, 703].map(formatColumnName)).toEqual(["A", "Z", "AA", "AZ", "AAA"]);
   });
