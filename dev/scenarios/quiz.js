@@ -31,7 +31,7 @@ export const quizSessions = {
 export const quizLongestQuestions = {
   collections: {
     quizSessions: Object.entries({
-      prompt: "vocabulary-14",
+      prompt: "divisors-09",
       sentences: "vocabulary-37",
       lists: "divisors-23",
     }).map(([id, questionId]) =>

@@ -16,8 +16,13 @@ module.exports = [
         element.scrollIntoView({ block: "center" }),
       ),
   },
-  createState("import-saved", "importSample"),
-  createState("import-unsaved", "importFailingWrites"),
+  createState("import-unsaved", "importFailingWrites", async (driver) => {
+    await importFile(driver);
+    // A toast that slides out during a capture counts as clipped text.
+    const toast = driver.page.getByText(driver.t("storage.writeFailed"));
+    await toast.waitFor();
+    await toast.waitFor({ state: "detached" });
+  }),
   createState("import-unknown-format", "importUnknownFormat"),
   createState("import-invalid-answer", "importInvalidAnswer"),
   createState("import-workbook", "importWorkbook"),
