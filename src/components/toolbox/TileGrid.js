@@ -3,12 +3,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { MAX_FONT_SCALE, spacing } from "../../helpers/theme";
 import { useElementSize } from "../../hooks/useElementSize";
-import { useLayout } from "../../hooks/useLayout";
 import { NumberTile } from "../NumberTile";
+import { measureText } from "./textMetrics";
 
 const ROW_HEIGHT = 52;
-const CHARACTER_WIDTH = 12;
-const TILE_MARGINS = 24;
+const TILE_FONT_SIZE = 20;
+const TILE_MARGINS = 12;
 
 const Tile = memo(function Tile({ label, isHighlighted }) {
   return (
@@ -27,13 +27,12 @@ function getItemLayout(_items, rowIndex) {
 
 /**
  * A virtualised grid of `items` that fills its container, and scrolls to the first of
- * `highlightedItems`. Columns are sized for a label of `maxLabelLength` characters.
+ * `highlightedItems`. Columns are sized for `longestLabel` at the largest font scale.
  */
-export function TileGrid({ items, formatItem, maxLabelLength, highlightedItems = [] }) {
-  const { fontScale } = useLayout();
+export function TileGrid({ items, formatItem, longestLabel, highlightedItems = [] }) {
   const listRef = useRef(null);
   const [{ width, height }, handleLayout] = useElementSize({ width: 320, height: 400 });
-  const labelWidth = maxLabelLength * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const labelWidth = measureText(longestLabel) * TILE_FONT_SIZE * MAX_FONT_SCALE;
   const columnCount = Math.max(1, Math.floor(width / (labelWidth + TILE_MARGINS)));
   const highlightedIndex = items.indexOf(highlightedItems[0]);
 

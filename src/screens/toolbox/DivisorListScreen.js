@@ -21,8 +21,8 @@ function DivisorList({ n, initialView }) {
   const { divisors, pairs } = analyzeDivisors(n);
   const gridProps =
     view === "pairs"
-      ? { items: pairs, formatItem: formatProduct, maxLabelLength: formatProduct([1, n]).length }
-      : { items: divisors, formatItem: formatInteger, maxLabelLength: formatInteger(n).length };
+      ? { items: pairs, formatItem: formatProduct, longestLabel: formatProduct([1, n]) }
+      : { items: divisors, formatItem: formatInteger, longestLabel: formatInteger(n) };
 
   return (
     <Screen>

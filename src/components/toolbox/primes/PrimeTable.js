@@ -53,7 +53,7 @@ function PrimeGrid({ match }) {
       <TileGrid
         items={PRIME_TABLE}
         formatItem={formatInteger}
-        maxLabelLength={formatInteger(PRIME_TABLE.at(-1)).length}
+        longestLabel={formatInteger(PRIME_TABLE.at(-1))}
         highlightedItems={matchedPrimes}
       />
     </Card>

@@ -25,15 +25,14 @@ const CONCLUSION_INSET = 2 * (spacing.md + spacing.xl) + 4;
 
 function Instruction({ fontSizes }) {
   const { t } = useTranslation("steps");
-  const textProps = { align: "center", isFixedSize: true };
 
   return (
     <View style={styles.instruction}>
       <Icon name="easel" size={fontSizes.max * 3} color={palettes.blue.fill} />
-      <AppText {...textProps} variant="heading" size={fontSizes.max}>
+      <AppText variant="heading" size={fontSizes.max} align="center">
         {t("projector.hiddenResult")}
       </AppText>
-      <AppText {...textProps} variant="secondary" size={fontSizes.min}>
+      <AppText variant="secondary" size={fontSizes.min} align="center">
         {t("projector.instruction")}
       </AppText>
     </View>
@@ -49,7 +48,7 @@ const BoardLine = memo(function BoardLine({ line, isLatest, size, noteSize }) {
       entering={createEntryAnimation(0)}
       style={[styles.line, isLatest && styles.latestLine]}
     >
-      <StepLine {...line} size={size} noteSize={noteSize} isFixedSize />
+      <StepLine {...line} size={size} noteSize={noteSize} />
     </Animated.View>
   );
 });
@@ -89,13 +88,13 @@ function Conclusion({ expressions, sentence, width, fontSizes }) {
  * A tap anywhere calls `onPress`; screen readers use the screen's Next button instead.
  */
 export function StepBoard({ lines, conclusion, revealedCount, onPress }) {
-  const { isWide } = useLayout();
+  const { isWide, fontScale } = useLayout();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [{ width }, handleLayout] = useElementSize({ width: 340 });
   const fontSizes = isWide ? WIDE_FONT_SIZES : COMPACT_FONT_SIZES;
   const equalities = lines.flatMap(({ equality }) => equality ?? []);
-  const size = fitTextSize(equalities, width - LINE_INSET, fontSizes);
+  const size = fitTextSize(equalities, (width - LINE_INSET) / fontScale, fontSizes);
   const scrollToLatest = () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
 
   return (

@@ -5,17 +5,16 @@ import { AppText } from "../../AppText";
 import { Equality } from "./Equality";
 
 /** One worked step: an `equality`, a `note` in words, or both. */
-export function StepLine({ equality, note, tones, size, noteSize, isFixedSize }) {
+export function StepLine({ equality, note, tones, size, noteSize }) {
   return (
     <View style={styles.line}>
-      {equality && <Equality text={equality} tones={tones} size={size} isFixedSize={isFixedSize} />}
+      {equality && <Equality text={equality} tones={tones} size={size} />}
       {note && (
         <AppText
           variant="secondary"
           size={noteSize}
           weight={equality ? "medium" : "bold"}
           color={equality ? colors.textSecondary : colors.textPrimary}
-          isFixedSize={isFixedSize}
           style={styles.note}
         >
           {note}
