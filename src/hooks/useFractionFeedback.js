@@ -8,19 +8,12 @@ import { useFormat } from "./useFormat";
 const NO_BREAK_SPACE = "\u00A0";
 const MAX_SHOWN_PRODUCT = 1_000_000_000;
 
-/** The Feedback kind of each code that is not "incorrect". */
-const KINDS = {
-  numeratorFactorized: "correct",
-  denominatorFactorized: "correct",
-  pairCancelled: "correct",
-  correct: "correct",
-  nonPrimeFactor: "warning",
-  commonFactorRemains: "warning",
-  reducible: "warning",
-};
+/** Answers that are true, but unfinished. */
+const WARNING_CODES = ["nonPrimeFactor", "commonFactorRemains", "reducible"];
 
-export function getFeedbackKind({ code }) {
-  return KINDS[code] ?? "incorrect";
+function getFeedbackKind({ code, isCorrect }) {
+  if (isCorrect) return "correct";
+  return WARNING_CODES.includes(code) ? "warning" : "incorrect";
 }
 
 /** Returns a function that turns the feedback of an exercise or a drill into Feedback props. */
@@ -34,7 +27,7 @@ export function useFractionFeedback() {
     `${formatProduct([a, b])} = ${formatInteger(a * b)}`.replaceAll(" ", NO_BREAK_SPACE);
 
   /** Returns the translation key of `feedback`, and the values of its placeholders. */
-  function selectText({ code, n, factors, fraction, answer, term, ...primes }) {
+  function selectText({ code, n, factors, fraction, answer, term, prime, selectedPrime }) {
     switch (code) {
       case "numeratorFactorized":
         return [code, { n, expression: formatFactors(factors) }];
@@ -45,11 +38,11 @@ export function useFractionFeedback() {
       case "nonPrimeFactor": {
         const base = findNonPrimeBase(factors);
         if (base === 1) return ["unitFactor"];
-        const prime = findSmallestPrimeFactor(base);
-        return [code, { base, expression: formatProduct([prime, base / prime]) }];
+        const factor = findSmallestPrimeFactor(base);
+        return [code, { base, expression: formatProduct([factor, base / factor]) }];
       }
       case "unpairedFactor":
-        return [`${code}.${term}`, primes];
+        return [`${code}.${term}`, { prime }];
       case "correct": {
         const gcd = computeFractionGcd(fraction);
         return [gcd === 1 ? "alreadyReduced" : code, { ...fraction, gcd }];
@@ -62,7 +55,7 @@ export function useFractionFeedback() {
         return [code, { left, right }];
       }
       default:
-        return [code, primes];
+        return [code, { prime, selectedPrime }];
     }
   }
 

@@ -1,10 +1,11 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
-import { moveUndone, playJuniperMove, selectJuniperGame } from "../context/juniperGameSlice";
-import { isComputerTurn } from "../domain/games/juniperRules";
+import { movePlayed, moveUndone, selectJuniperGame } from "../context/juniperGameSlice";
+import { checkMove, isComputerTurn } from "../domain/games/juniperRules";
 import { chooseComputerMove } from "../domain/games/juniperStrategy";
 import { createSeed } from "../helpers/createSeed";
+import { DOUBLE_TAP_TIMEOUT_MS } from "./useDoubleTapGuard";
 import { usePlaySound } from "./usePlaySound";
 
 /** Leaves time to see the previous move. */
@@ -19,15 +20,26 @@ export function useJuniperMoves(game, isPaused) {
   const store = useStore();
   const playSound = usePlaySound();
   const [rejections, setRejections] = useState([]);
+  const lastMoveTimeRef = useRef(0);
 
   // The game is read from the store, so that the grid's cells keep the same callback.
   function playNumber(number) {
     const currentGame = selectJuniperGame(store.getState());
     if (currentGame.status === "over" || isComputerTurn(currentGame)) return;
 
-    const verdict = store.dispatch(playJuniperMove(number));
-    playSound(verdict === "legal" ? "tap" : "incorrect");
-    if (verdict === "legal") return;
+    const verdict = checkMove(currentGame.gridSize, currentGame.used, number);
+    if (verdict === "legal") {
+      lastMoveTimeRef.current = performance.now();
+      store.dispatch(movePlayed(number));
+      playSound("tap");
+      return;
+    }
+
+    const isDoubleTap =
+      number === currentGame.current &&
+      performance.now() - lastMoveTimeRef.current < DOUBLE_TAP_TIMEOUT_MS;
+    if (isDoubleTap) return;
+    playSound("incorrect");
     const rejection = { number, verdict, used: currentGame.used };
     setRejections((previous) => [...previous, { ...rejection, id: previous.length }]);
   }
@@ -35,7 +47,7 @@ export function useJuniperMoves(game, isPaused) {
   useEffect(() => {
     if (isPaused || !isComputerTurn(game)) return undefined;
     const timeoutId = setTimeout(() => {
-      store.dispatch(playJuniperMove(chooseComputerMove({ ...game, seed: createSeed() })));
+      store.dispatch(movePlayed(chooseComputerMove({ ...game, seed: createSeed() })));
       playSound("tap");
     }, COMPUTER_MOVE_DELAY_MS);
     return () => clearTimeout(timeoutId);

@@ -1,3 +1,4 @@
+import { END_DELAY_MS } from "../../src/hooks/useIsEndShown";
 import { advanceTime, press, renderApp } from "./renderApp";
 
 /** Launches the app, and starts a game from the set-up screen by pressing each of `optionLabels`. */
@@ -15,5 +16,5 @@ export async function playNumbers(numbers) {
 /** Plays `numbers`, the last of which ends the game, and waits for the end screen. */
 export async function finishGame(numbers) {
   await playNumbers(numbers);
-  await advanceTime(1000);
+  await advanceTime(END_DELAY_MS);
 }

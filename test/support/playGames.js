@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { END_DELAY_MS } from "../../src/components/primeGame/PrimeRound";
 import { isPrime } from "../../src/domain/arithmetic/primes";
 import { START_DELAY_MS } from "../../src/domain/games/primeGame";
 import { DOUBLE_TAP_TIMEOUT_MS } from "../../src/hooks/useDoubleTapGuard";
+import { END_DELAY_MS } from "../../src/hooks/useIsEndShown";
 import { advanceTime, press } from "./renderApp";
 
 /** Returns the number in play in the divisor game or the prime game. */

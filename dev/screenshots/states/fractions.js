@@ -43,6 +43,7 @@ async function reachAnswer(driver) {
     [3, 4, 1],
     [23, 5, 4],
   ]);
+  await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   await check(driver);
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getCandidateState, getNoneState } from "../../domain/games/divisorGame";
+import { chunkItems } from "../../helpers/chunkItems";
 import { palettes, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
@@ -58,11 +59,8 @@ const CandidateTile = memo(function CandidateTile({ candidate, state, disabled, 
 /** The candidates of `game`, in rows of three. `onToggle` receives `null` for the "None" choice. */
 export function CandidateGrid({ game, hasNoneChoice, onToggle }) {
   const choices = hasNoneChoice ? [...game.candidates, null] : game.candidates;
-  const rows = Array.from({ length: Math.ceil(choices.length / COLUMN_COUNT) }, (_, rowIndex) =>
-    choices.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-  );
 
-  return rows.map((row, rowIndex) => (
+  return chunkItems(choices, COLUMN_COUNT).map((row, rowIndex) => (
     <View key={rowIndex} style={styles.row}>
       {row.map((candidate) => (
         <CandidateTile

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { QUESTION_COUNT } from "../../domain/games/divisorGame";
 import { spacing } from "../../helpers/theme";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { usePlaySound } from "../../hooks/usePlaySound";
-import { Button } from "../Button";
 import { AnswerShake } from "../games/AnswerShake";
 import { NumberPanel } from "../games/NumberPanel";
+import { CheckButton } from "../score/CheckButton";
+import { ContinueButton } from "../score/ContinueButton";
 import { ScrollArea } from "../ScrollArea";
 import { CandidateGrid } from "./CandidateGrid";
 import { DivisorFeedback } from "./DivisorFeedback";
@@ -30,29 +30,9 @@ function Question({ number, answer, mode }) {
   );
 }
 
-function ValidateButton({ disabled, dispatch }) {
-  const { t } = useTranslation();
-
-  return (
-    <Button
-      label={t("actions.validate")}
-      icon="checkmark"
-      tone="purple"
-      disabled={disabled}
-      onPress={() => dispatch({ type: "validated" })}
-    />
-  );
-}
-
-function NextButton({ isLast, dispatch }) {
-  const { t } = useTranslation("divisorGame");
-  const handlePress = useDoubleTapGuard(() => dispatch({ type: "advanced" }));
-  const label = t(isLast ? "showScore" : "next");
-  return <Button label={label} icon="arrow-forward" tone="green" onPress={handlePress} />;
-}
-
 /** The question and its candidates. `dispatch` receives the events of `reduceDivisorGame`. */
 export function DivisorBoard({ game, mode, dispatch }) {
+  const { t } = useTranslation("divisorGame");
   const { isLandscape } = useLayout();
   const playSound = usePlaySound();
   const { numbers, answers, questionIndex, status, selection } = game;
@@ -70,9 +50,16 @@ export function DivisorBoard({ game, mode, dispatch }) {
       <View style={[styles.controls, isLandscape ? styles.flexible : styles.portraitControls]}>
         <CandidateGrid game={game} hasNoneChoice={mode === "rules"} onToggle={handleToggle} />
         {status === "selecting" ? (
-          <ValidateButton disabled={selection === null} dispatch={dispatch} />
+          <CheckButton
+            tone="purple"
+            disabled={selection === null}
+            onPress={() => dispatch({ type: "validated" })}
+          />
         ) : (
-          <NextButton isLast={answers.length === QUESTION_COUNT} dispatch={dispatch} />
+          <ContinueButton
+            label={t(answers.length === QUESTION_COUNT ? "showScore" : "next")}
+            onPress={() => dispatch({ type: "advanced" })}
+          />
         )}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { divideWithRemainder } from "../../domain/arithmetic/divisors";
 import { spacing } from "../../helpers/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuleExplanation } from "../../hooks/useRuleExplanation";
-import { Explanation } from "../games/Explanation";
+import { Explanation } from "../score/Explanation";
 
 /** Explains each mistake of `answer`: by a Euclidean division, or in the rules mode by its rule. */
 export function DivisorMistakes({ answer: { number, mistakes }, mode, color }) {

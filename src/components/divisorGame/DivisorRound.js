@@ -1,24 +1,29 @@
 import { useReducer } from "react";
+import { useTranslation } from "react-i18next";
 
+import { gameFinished } from "../../context/gameScoresSlice";
 import { countCorrectAnswers } from "../../domain/games/answers";
 import {
   QUESTION_COUNT,
   createDivisorGame,
   reduceDivisorGame,
 } from "../../domain/games/divisorGame";
-import { useRoundSounds, useSaveScore } from "../../hooks/useGameRound";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useSaveOnFinish } from "../../hooks/useRound";
+import { useAnswerSound, useCompletionSound } from "../../hooks/useRoundSounds";
 import { AnswerReview } from "../games/AnswerReview";
-import { RoundEnd } from "../games/RoundEnd";
+import { GameEnd } from "../games/GameEnd";
 import { LeaveDialog } from "../LeaveDialog";
+import { RoundProgress } from "../score/RoundProgress";
+import { ScorePanel } from "../score/ScorePanel";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
 import { DivisorBoard } from "./DivisorBoard";
 import { DivisorMistakes } from "./DivisorMistakes";
-import { QuestionProgress } from "./QuestionProgress";
 
 /** One round of the divisor game, from its first number to its end screen. */
 export function DivisorRound({ round, settings, onPlayAgain }) {
+  const { t } = useTranslation("divisorGame");
   const { mode } = settings;
   const [game, dispatch] = useReducer(
     reduceDivisorGame,
@@ -29,31 +34,38 @@ export function DivisorRound({ round, settings, onPlayAgain }) {
   const score = countCorrectAnswers(answers);
   const isComplete = answers.length === QUESTION_COUNT;
   const leaveGuard = useLeaveGuard(!isComplete);
-  useSaveScore(round, isComplete ? score : null);
-  useRoundSounds(answers.at(-1), status === "over");
+  useSaveOnFinish(isComplete, () =>
+    gameFinished({ id: round.id, game: "divisibox", settingsKey: mode, score }),
+  );
+  useAnswerSound(answers.at(-1));
+  useCompletionSound(status === "over");
 
   if (status === "over") {
     return (
-      <RoundEnd
-        round={round}
+      <GameEnd
+        game="divisibox"
         settings={settings}
-        score={score}
-        maxScore={QUESTION_COUNT}
-        targetScore={QUESTION_COUNT}
+        summary={<ScorePanel round={round} score={score} maxScore={QUESTION_COUNT} />}
         onPlayAgain={onPlayAgain}
       >
         <AnswerReview
           answers={answers}
           renderExplanation={(answer) => <DivisorMistakes answer={answer} mode={mode} />}
         />
-      </RoundEnd>
+      </GameEnd>
     );
   }
 
   return (
     <Screen isFullScreen>
       <ScreenHeader navigation="close">
-        <QuestionProgress questionIndex={questionIndex} answers={answers} />
+        <RoundProgress
+          label={t("progress", { position: questionIndex + 1, total: QUESTION_COUNT })}
+          questionIndex={questionIndex}
+          questionCount={QUESTION_COUNT}
+          answers={answers}
+          tone="purple"
+        />
       </ScreenHeader>
       <DivisorBoard game={game} mode={mode} dispatch={dispatch} />
       <LeaveDialog guard={leaveGuard} />

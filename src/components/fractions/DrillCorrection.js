@@ -4,17 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { palettes, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { Card } from "../Card";
+import { ContinueButton } from "../score/ContinueButton";
 import { StackedFraction } from "../StackedFraction";
-import { ContinueButton } from "./ContinueButton";
 import { CorrectionCard } from "./CorrectionCard";
 import { ExerciseLayout } from "./ExerciseLayout";
 import { ExercisePanel } from "./ExercisePanel";
 import { FractionFeedback } from "./FractionFeedback";
 import { WorkedEquation } from "./WorkedEquation";
 
-function AnswerCard({ feedback: { code, answer } }) {
+function AnswerCard({ feedback: { isCorrect, answer } }) {
   const { t } = useTranslation("fractions");
-  const tone = code === "correct" ? "green" : "red";
+  const tone = isCorrect ? "green" : "red";
 
   return (
     <Card title={t("drill.answer")} tone={tone} style={styles.growing}>

@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 import { useFractionEntry } from "../../hooks/useFractionEntry";
 import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../Button";
-import { CheckButton } from "./CheckButton";
+import { CheckButton } from "../score/CheckButton";
 import { ExerciseLayout } from "./ExerciseLayout";
 import { ExercisePanel } from "./ExercisePanel";
 import { FractionEquation } from "./FractionEquation";
@@ -35,7 +35,7 @@ export function DrillQuestion({ fraction, feedback, onAnswer }) {
       controls={
         <>
           <Instruction text={t("drill.instruction")} />
-          <FractionFields entry={entry} onSubmit={() => submitAnswer(answer)} />
+          <FractionFields fraction={fraction} entry={entry} onSubmit={() => submitAnswer(answer)} />
           <Button label={t("drill.alreadyReduced")} onPress={() => submitAnswer(fraction)} />
         </>
       }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useLayout } from "../../hooks/useLayout";
 import { ScrollArea } from "../ScrollArea";
 
@@ -9,7 +10,9 @@ import { ScrollArea } from "../ScrollArea";
  * out of view. `aid` is an optional card that illustrates the current step.
  */
 export function ExerciseLayout({ hero, aid, controls, feedback, action }) {
-  const { isWide, isLandscape } = useLayout();
+  const { isWide, isShort, isLandscape } = useLayout();
+  // The keyboard leaves room for one row of a short window; its Done key replaces the action.
+  const isFooterHidden = useIsKeyboardVisible() && isShort;
   const paneStyle = { gap: isWide ? spacing.md : spacing.sm };
 
   if (isLandscape) {
@@ -20,11 +23,11 @@ export function ExerciseLayout({ hero, aid, controls, feedback, action }) {
             {hero}
             {isWide && aid}
           </ScrollArea>
-          {feedback}
+          {!isFooterHidden && feedback}
         </View>
         <View style={[paneStyle, isWide ? styles.wideSidePane : styles.shortSidePane]}>
           <ScrollArea contentStyle={paneStyle}>{controls}</ScrollArea>
-          {action}
+          {!isFooterHidden && action}
         </View>
       </View>
     );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { PRIME_TILES } from "../../domain/fractions/exercise";
+import { chunkItems } from "../../helpers/chunkItems";
 import { MIN_TOUCH_SIZE, getPrimeTone, palettes, radii, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
@@ -55,9 +56,7 @@ export function FactorPad({ canAppend, canIncrement, canRemove, dispatch, onType
   const { t } = useTranslation("fractions");
   const { isWide, isLandscape, isShort } = useLayout();
   const columnCount = isWide && isLandscape ? 2 : 4;
-  const rows = Array.from({ length: PRIME_TILES.length / columnCount }, (_, rowIndex) =>
-    PRIME_TILES.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
+  const rows = chunkItems(PRIME_TILES, columnCount);
 
   return (
     <View

@@ -5,8 +5,8 @@ import { useLayout } from "../../hooks/useLayout";
 import { Feedback } from "../Feedback";
 
 /**
- * Explains `feedback`, or shows the optional `hint` while it is `null`. Both have the same minimum height, so
- * that tiles and keys do not move between two taps.
+ * Explains `feedback`, or shows the optional `hint` while it is `null`. Both have the same minimum
+ * height, so that tiles and keys do not move between two taps.
  */
 export function FractionFeedback({ feedback, hint }) {
   const { isWide, isLandscape } = useLayout();

@@ -5,11 +5,12 @@ import { Keyboard } from "react-native";
 import { createExercise, updateExercise } from "../../domain/fractions/exercise";
 import { canAppendFactor, canIncrementExponent } from "../../domain/fractions/factorList";
 import { checkReducedFraction } from "../../domain/fractions/reducedFraction";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFractionEntry } from "../../hooks/useFractionEntry";
-import { useFractionSound } from "../../hooks/useFractionSound";
 import { useLayout } from "../../hooks/useLayout";
-import { CheckButton } from "./CheckButton";
-import { ContinueButton } from "./ContinueButton";
+import { useAnswerSound } from "../../hooks/useRoundSounds";
+import { CheckButton } from "../score/CheckButton";
+import { ContinueButton } from "../score/ContinueButton";
 import { DivisionCard } from "./DivisionCard";
 import { ExerciseLayout } from "./ExerciseLayout";
 import { FactorCards } from "./FactorCards";
@@ -69,6 +70,7 @@ function FactorizationStep({ exercise: { phase, fraction, factors }, dispatch, .
 
 function CancellationStep({ exercise, dispatch, ...layoutProps }) {
   const { t } = useTranslation("fractions");
+  const handleCheck = useDoubleTapGuard(() => dispatch({ type: "cancellationSubmitted" }));
 
   return (
     <ExerciseLayout
@@ -79,7 +81,7 @@ function CancellationStep({ exercise, dispatch, ...layoutProps }) {
           <FactorCards exercise={exercise} />
         </>
       }
-      action={<CheckButton onPress={() => dispatch({ type: "cancellationSubmitted" })} />}
+      action={<CheckButton onPress={handleCheck} />}
     />
   );
 }
@@ -102,7 +104,7 @@ function AnswerStep({ exercise, dispatch, onSolved, ...layoutProps }) {
       controls={
         <>
           <Instruction text={t("answer.title")} />
-          <FractionFields entry={entry} onSubmit={handleSubmit} />
+          <FractionFields fraction={exercise.fraction} entry={entry} onSubmit={handleSubmit} />
         </>
       }
       action={<CheckButton disabled={answer === null} onPress={handleSubmit} />}
@@ -141,7 +143,7 @@ export function LessonExercise({ fraction, isFirst, onSolved, onContinue }) {
   const [exercise, dispatch] = useReducer(updateExercise, fraction, createExercise);
   const { phase, feedback } = exercise;
   const hintKey = getHintKey(exercise, { isFirst, isWide });
-  useFractionSound(feedback);
+  useAnswerSound(feedback);
 
   const stepProps = {
     exercise,

@@ -9,6 +9,7 @@ import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
 import { Icon } from "../Icon";
 import { NumberTile } from "../NumberTile";
+import { MistakeRow, getReviewTileSize } from "./MistakeRow";
 
 function NoMistakeCard({ hasAnswers }) {
   const { t } = useTranslation("games");
@@ -38,9 +39,8 @@ export function AnswerReview({ answers, renderExplanation }) {
   const { formatInteger } = useFormat();
   const { isWide } = useLayout();
   const { wrongAnswers, correctNumbers } = summarizeAnswers(answers);
-  const tileSize = isWide ? 64 : 46;
+  const tileSize = getReviewTileSize(isWide);
   const hasLongNumber = wrongAnswers.some(({ number }) => number >= 100);
-  const tileStyle = hasLongNumber && { minWidth: tileSize * 2 };
 
   return (
     <>
@@ -49,15 +49,9 @@ export function AnswerReview({ answers, renderExplanation }) {
       ) : (
         <Card title={t("review.mistakes")} entryIndex={1} style={styles.growingCard}>
           {wrongAnswers.map((answer) => (
-            <View key={answer.number} style={styles.mistake}>
-              <NumberTile
-                label={formatInteger(answer.number)}
-                tone="red"
-                size={tileSize}
-                style={tileStyle}
-              />
-              <View style={styles.explanation}>{renderExplanation(answer)}</View>
-            </View>
+            <MistakeRow key={answer.number} number={answer.number} hasWideTile={hasLongNumber}>
+              {renderExplanation(answer)}
+            </MistakeRow>
           ))}
         </Card>
       )}
@@ -76,7 +70,5 @@ export function AnswerReview({ answers, renderExplanation }) {
 
 const styles = StyleSheet.create({
   growingCard: { flexGrow: 1 },
-  mistake: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  explanation: { flex: 1, alignSelf: "center" },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { MAX_STAR_COUNT } from "../../domain/games/stars";
 import { MISSING_VALUE } from "../../helpers/format";
 import { colors, palettes, spacing } from "../../helpers/theme";
 import { useFormat } from "../../hooks/useFormat";
-import { useSettingsLabel } from "../../hooks/useSettingsLabel";
+import { useGameSettingsLabel } from "../../hooks/useGameSettingsLabel";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 
@@ -13,7 +13,7 @@ import { Icon } from "../Icon";
 export function BestScoreRow({ row: { game, settings, record, maxScore, starCount } }) {
   const { t } = useTranslation("games");
   const { formatDate } = useFormat();
-  const label = useSettingsLabel()(game, settings);
+  const label = useGameSettingsLabel()(game, settings);
   const suffix = maxScore === null ? "" : ` / ${maxScore}`;
   const scoreText = record ? `${record.score}${suffix}` : MISSING_VALUE;
   const spokenParts = record

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MISSING_VALUE } from "../../helpers/format";
 import { spacing } from "../../helpers/theme";
-import { useSettingsLabel } from "../../hooks/useSettingsLabel";
+import { useGameSettingsLabel } from "../../hooks/useGameSettingsLabel";
 import { AppText } from "../AppText";
 import { Chip } from "../Chip";
 import { FeatureCard } from "../FeatureCard";
@@ -14,7 +14,7 @@ import { GAME_CATALOG } from "./gameCatalog";
 export function GameCard({ game, highestRow }) {
   const { t } = useTranslation("games");
   const router = useRouter();
-  const getSettingsLabel = useSettingsLabel();
+  const getSettingsLabel = useGameSettingsLabel();
   const { path, tone, Illustration } = GAME_CATALOG[game];
   const bestLabel = t("common:score.bestValue", {
     score: highestRow?.record.score ?? MISSING_VALUE,

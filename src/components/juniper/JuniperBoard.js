@@ -1,18 +1,43 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useGameSettingsLabel } from "../../hooks/useGameSettingsLabel";
 import { useJuniperTexts } from "../../hooks/useJuniperTexts";
 import { useLayout } from "../../hooks/useLayout";
+import { Button } from "../Button";
 import { Feedback } from "../Feedback";
+import { ScreenHeader } from "../ScreenHeader";
 import { ScrollArea } from "../ScrollArea";
 import { ChainPanel } from "./ChainPanel";
 import { DuoStatus } from "./DuoStatus";
 import { JuniperGrid } from "./JuniperGrid";
 import { SoloStatus } from "./SoloStatus";
 
+function JuniperHeader({ mode, gridSize, onShowRules }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const getSettingsLabel = useGameSettingsLabel();
+
+  return (
+    <ScreenHeader
+      navigation="close"
+      title={t("games:juniper.title")}
+      subtitle={getSettingsLabel("juniper", { mode, gridSize })}
+    >
+      <Button
+        label={t("setup.rules")}
+        icon="book-outline"
+        isIconOnly={!isWide}
+        onPress={onShowRules}
+      />
+    </ScreenHeader>
+  );
+}
+
 /** A game in play. `rejection` is the illegal tap to explain, or `null`. */
-export function JuniperBoard({ header, game, rejection, onNumberPress, onUndo }) {
+export function JuniperBoard({ game, rejection, onNumberPress, onUndo, onShowRules }) {
   const { isWide, isShort } = useLayout();
   const { getPlayerName, getPrompt, explainRejection } = useJuniperTexts();
   const prompt = getPrompt(game);
@@ -20,6 +45,9 @@ export function JuniperBoard({ header, game, rejection, onNumberPress, onUndo })
   // In a compact window the prompt is a Feedback, which announces itself.
   useAnnouncement(isWide ? `${getPlayerName(game, game.turn)}. ${prompt}` : "");
 
+  const header = (
+    <JuniperHeader mode={game.mode} gridSize={game.gridSize} onShowRules={onShowRules} />
+  );
   const status =
     game.mode === "duo" ? (
       <DuoStatus game={game} prompt={bannerPrompt} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { getPlayer, listGridNumbers } from "../../domain/games/juniperRules";
+import { chunkItems } from "../../helpers/chunkItems";
 import { MIN_TOUCH_SIZE } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { ScrollArea } from "../ScrollArea";
@@ -32,10 +33,7 @@ export function JuniperGrid({ game, rejection, onNumberPress }) {
     styles.row,
     { gap, minHeight: isWide ? MIN_TOUCH_SIZE : MIN_COMPACT_ROW_HEIGHT },
   ];
-  const numbers = listGridNumbers(gridSize);
-  const rows = Array.from({ length: gridSize / columnCount }, (_, rowIndex) =>
-    numbers.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
+  const rows = chunkItems(listGridNumbers(gridSize), columnCount);
 
   function renderCell(number) {
     const moveIndex = used.indexOf(number);

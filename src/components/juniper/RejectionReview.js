@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../helpers/theme";
 import { useJuniperTexts } from "../../hooks/useJuniperTexts";
 import { Card } from "../Card";
-import { Explanation } from "../games/Explanation";
-import { NumberTile } from "../NumberTile";
+import { MistakeRow } from "../games/MistakeRow";
+import { Explanation } from "../score/Explanation";
 
 const MAX_ROW_COUNT = 10;
 
@@ -19,18 +17,10 @@ export function RejectionReview({ rejections }) {
   return (
     <Card title={t("review.mistakes")} entryIndex={2}>
       {distinctRows.slice(-MAX_ROW_COUNT).map(({ number, title, message }) => (
-        <View key={title} style={styles.row}>
-          <NumberTile label={number} tone="red" size={48} />
-          <View style={styles.texts}>
-            <Explanation title={title} reason={message} />
-          </View>
-        </View>
+        <MistakeRow key={title} number={number}>
+          <Explanation title={title} reason={message} />
+        </MistakeRow>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
-});

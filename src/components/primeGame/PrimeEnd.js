@@ -5,8 +5,9 @@ import { countCorrectAnswers } from "../../domain/games/answers";
 import { computePrimeScore, getPrimeTargetScore } from "../../domain/games/primeGame";
 import { usePrimalityText } from "../../hooks/usePrimalityText";
 import { AnswerReview } from "../games/AnswerReview";
-import { Explanation } from "../games/Explanation";
-import { RoundEnd } from "../games/RoundEnd";
+import { GameEnd } from "../games/GameEnd";
+import { Explanation } from "../score/Explanation";
+import { ScorePanel } from "../score/ScorePanel";
 
 function PrimeMistake({ number }) {
   const { t } = useTranslation("primeGame");
@@ -29,18 +30,23 @@ export function PrimeEnd({ round, settings, answers, onPlayAgain }) {
   ];
 
   return (
-    <RoundEnd
-      round={round}
+    <GameEnd
+      game="prime"
       settings={settings}
-      score={score}
-      targetScore={getPrimeTargetScore(settings)}
-      caption={counts.join(" · ")}
+      summary={
+        <ScorePanel
+          round={round}
+          score={score}
+          targetScore={getPrimeTargetScore(settings)}
+          caption={counts.join(" · ")}
+        />
+      }
       onPlayAgain={onPlayAgain}
     >
       <AnswerReview
         answers={answers}
         renderExplanation={({ number }) => <PrimeMistake number={number} />}
       />
-    </RoundEnd>
+    </GameEnd>
   );
 }

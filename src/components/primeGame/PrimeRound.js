@@ -1,16 +1,15 @@
-import { computePrimeScore } from "../../domain/games/primeGame";
-import { useRoundSounds, useSaveScore } from "../../hooks/useGameRound";
-import { useHasElapsed } from "../../hooks/useHasElapsed";
+import { gameFinished } from "../../context/gameScoresSlice";
+import { computePrimeScore, getPrimeSettingsKey } from "../../domain/games/primeGame";
+import { useIsEndShown } from "../../hooks/useIsEndShown";
 import { usePrimeGame } from "../../hooks/usePrimeGame";
+import { useSaveOnFinish } from "../../hooks/useRound";
+import { useAnswerSound, useCompletionSound } from "../../hooks/useRoundSounds";
 import { LeaveDialog } from "../LeaveDialog";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
 import { CountdownDisplay } from "./CountdownDisplay";
 import { PrimeBoard } from "./PrimeBoard";
 import { PrimeEnd } from "./PrimeEnd";
-
-/** The disabled board stays this long, so that a late answer cannot hit an end screen button. */
-export const END_DELAY_MS = 1000;
 
 /** One round of the prime game, from its start to its end screen. */
 export function PrimeRound({ round, settings, onPlayAgain }) {
@@ -20,9 +19,17 @@ export function PrimeRound({ round, settings, onPlayAgain }) {
   });
   const { answers, countdown } = game;
   const isOver = game.status === "over";
-  const isEndShown = useHasElapsed(END_DELAY_MS, isOver);
-  useSaveScore(round, isOver ? computePrimeScore(answers) : null);
-  useRoundSounds(answers.at(-1), isOver);
+  const isEndShown = useIsEndShown(isOver);
+  useSaveOnFinish(isOver, () =>
+    gameFinished({
+      id: round.id,
+      game: "prime",
+      settingsKey: getPrimeSettingsKey(settings),
+      score: computePrimeScore(answers),
+    }),
+  );
+  useAnswerSound(answers.at(-1));
+  useCompletionSound(isOver);
 
   if (isEndShown) {
     return (

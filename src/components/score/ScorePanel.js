@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { isNewBestScore } from "../../domain/games/stars";
+import { computeStarCount, countPointsToNextStar, isNewBestScore } from "../../domain/games/stars";
 import { formatSeed } from "../../domain/seed";
 import { fitFontSize } from "../../helpers/fitFontSize";
 import { colors, spacing } from "../../helpers/theme";
@@ -28,17 +28,11 @@ function getSizes({ isWide, isShort }) {
 }
 
 /**
- * The result of a finished game or drill. `previousBestScore` is the best score before this round,
- * and `seed` is the class code; each is `null` if there is none. `maxScore` and `caption` are optional.
+ * The result of `round`, from `useRound`. Stars are counted against `targetScore`. `maxScore` and
+ * `caption` are optional.
  */
-export function ScorePanel({
-  score,
-  maxScore,
-  starCount,
-  previousBestScore,
-  caption,
-  seed = null,
-}) {
+export function ScorePanel({ round, score, maxScore, targetScore = maxScore, caption }) {
+  const { previousBestScore, seed } = round;
   const { t } = useTranslation();
   const layout = useLayout();
   const sizes = getSizes(layout);
@@ -49,6 +43,10 @@ export function ScorePanel({
   const bestLabel = isNewBest
     ? t("score.newBest")
     : t("score.bestValue", { score: previousBestScore ?? score });
+  const missingPointCount = countPointsToNextStar(score, targetScore);
+  const goal =
+    missingPointCount === null ? null : t("games:stars.next", { count: missingPointCount });
+  const captionText = [caption, goal].filter(Boolean).join("\n");
   useAnnouncement(`${t("score.label")} ${score}${suffix}. ${bestLabel}`);
 
   return (
@@ -57,12 +55,12 @@ export function ScorePanel({
     >
       {isNewBest && <Confetti />}
       <View style={[styles.result, layout.isShort && styles.shortResult]}>
-        <Stars starCount={starCount} size={sizes.star} />
+        <Stars starCount={computeStarCount(score, targetScore)} size={sizes.star} />
         <CountingScore score={score} suffix={suffix} size={scoreSize} />
       </View>
-      {Boolean(caption) && (
+      {captionText !== "" && (
         <AppText size={layout.isWide ? 19 : 15} color={colors.heroTextSecondary} align="center">
-          {caption}
+          {captionText}
         </AppText>
       )}
       <View style={styles.chips}>

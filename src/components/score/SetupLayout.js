@@ -38,14 +38,14 @@ function RulesPanel({ illustration, rules }) {
   );
 }
 
-function BestScore({ score }) {
+function BestScore({ score, label }) {
   const { t } = useTranslation();
 
   return (
     <Card tone="yellow" style={[styles.row, styles.bestScore]}>
       <Icon name="trophy" size={24} color={palettes.yellow.text} />
       <AppText weight="bold" size={16} color={palettes.yellow.text} style={styles.flexible}>
-        {t("setup.bestScore")}
+        {label ?? t("setup.bestScore")}
       </AppText>
       <AppText variant="number" size={24} testID="best-score">
         {score ?? MISSING_VALUE}
@@ -57,9 +57,18 @@ function BestScore({ score }) {
 /**
  * The body of a game's set-up screen: `rules` (sentences) beside the settings (`children`), above a
  * fixed footer. `illustration` fits in 220 × 160, and is shown in wide windows. `bestScore` is `null`
- * if there is none, and `undefined` if the chosen settings keep no best score.
+ * if there is none, and `undefined` if the chosen settings keep no best score. `bestScoreLabel`
+ * is optional.
  */
-export function SetupLayout({ illustration, rules, bestScore, tone, onStart, children }) {
+export function SetupLayout({
+  illustration,
+  rules,
+  bestScore,
+  bestScoreLabel,
+  tone,
+  onStart,
+  children,
+}) {
   const { t } = useTranslation();
   const { isWide, isLandscape } = useLayout();
   const isRow = isWide || isLandscape;
@@ -74,7 +83,7 @@ export function SetupLayout({ illustration, rules, bestScore, tone, onStart, chi
       <View style={isRow ? styles.footerRow : styles.footerColumn}>
         {bestScore !== undefined && (
           <View style={isRow && styles.flexible}>
-            <BestScore score={bestScore} />
+            <BestScore score={bestScore} label={bestScoreLabel} />
           </View>
         )}
         <View style={isRow && styles.flexible}>

@@ -78,15 +78,3 @@ export function advanceDrill(drill) {
   if (!isCurrentFractionAnswered(drill)) return drill;
   return { ...drill, index: drill.index + 1, feedback: null };
 }
-
-export function listMisses(results) {
-  return results.filter(({ code }) => code !== "correct");
-}
-
-export function listCorrectResults(results) {
-  return results.filter(({ code }) => code === "correct");
-}
-
-export function countCorrectAnswers(results) {
-  return listCorrectResults(results).length;
-}

@@ -24,7 +24,7 @@ const PHASES_AFTER_FACTORIZATION = { numerator: "denominator", denominator: "can
 /**
  * Returns the initial state of an exercise. `phase` goes through "numerator", "denominator",
  * "cancellation", "answer" and "solved". `selection` is the `{ term, index }` of the first factor
- * of a pair to cancel. `feedback` is `{ code, ...values }`, about the latest action.
+ * of a pair to cancel. `feedback` is `{ code, isCorrect?, ...values }`, about the latest action.
  */
 export function createExercise(fraction) {
   return {
@@ -46,9 +46,10 @@ function submitFactorization(exercise) {
   const verdict = checkFactorization(fraction[term], factors[term]);
   if (verdict === "invalid") return exercise;
 
-  const code = verdict === "correct" ? `${term}Factorized` : verdict;
-  const feedback = { code, n: fraction[term], factors: factors[term] };
-  if (verdict !== "correct") return { ...exercise, feedback };
+  const isCorrect = verdict === "correct";
+  const code = isCorrect ? `${term}Factorized` : verdict;
+  const feedback = { code, isCorrect, n: fraction[term], factors: factors[term] };
+  if (!isCorrect) return { ...exercise, feedback };
 
   // Powers are written out, so that factors can be cancelled one by one.
   const primeFactors = expandFactors(factors[term]).map((base) => ({ base, exponent: 1 }));
@@ -85,7 +86,7 @@ function pressFactor(exercise, position) {
       ...exercise,
       factors: cancelFactor(cancelFactor(factors, selection), position),
       selection: null,
-      feedback: { code: "pairCancelled", prime },
+      feedback: { code: "pairCancelled", isCorrect: true, prime },
     };
   }
 
@@ -107,7 +108,7 @@ function submitCancellation(exercise) {
 
 function submitAnswer(exercise, answer) {
   const feedback = diagnoseAnswer(exercise.fraction, answer);
-  return { ...exercise, phase: feedback.code === "correct" ? "solved" : "answer", feedback };
+  return { ...exercise, phase: feedback.isCorrect ? "solved" : "answer", feedback };
 }
 
 /** The actions that each phase accepts. */

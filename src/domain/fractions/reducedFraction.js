@@ -26,13 +26,14 @@ export function checkReducedFraction(fraction, answer) {
 }
 
 /**
- * Returns the feedback `{ code, fraction, answer }` on `answer`. `code` is the result of
- * `checkReducedFraction`, with "invalid" split into "zeroDenominator" and "negativeTerm".
+ * Returns the feedback `{ code, isCorrect, fraction, answer }` on `answer`. `code` is the result
+ * of `checkReducedFraction`, with "invalid" split into "zeroDenominator" and "negativeTerm".
  */
 export function diagnoseAnswer(fraction, answer) {
   const verdict = checkReducedFraction(fraction, answer);
   const invalidCode = answer.denominator === 0 ? "zeroDenominator" : "negativeTerm";
-  return { code: verdict === "invalid" ? invalidCode : verdict, fraction, answer };
+  const code = verdict === "invalid" ? invalidCode : verdict;
+  return { code, isCorrect: code === "correct", fraction, answer };
 }
 
 /** Returns the prime factors of each term as `[{ base, exponent: 1, isCancelled }]`. */

@@ -29,7 +29,7 @@ const PRIME_VARIANTS = MAX_NUMBERS.flatMap((maxNumber) =>
 const JUNIPER_VARIANTS = GRID_SIZES.map((gridSize) => ({
   game: "juniper",
   settingsKey: createSettingsKey({ mode: "solo", gridSize }),
-  settings: { gridSize },
+  settings: { mode: "solo", gridSize },
   targetScore: MAX_CHAIN_LENGTHS[gridSize],
   maxScore: MAX_CHAIN_LENGTHS[gridSize],
 }));

@@ -2,7 +2,7 @@ import { formatSeed, parseSeed } from "../seed";
 import { DIVISOR_GAME_MODES } from "./divisorGame";
 import { DURATIONS_IN_SECONDS, MAX_NUMBERS } from "./primeGame";
 
-/** Returns the route parameters for a game's `settings` and its class code `seed`, or `null`. */
+/** Returns the route parameters for a round's `settings` and its class code `seed`, or `null`. */
 export function createPlayParams(settings, seed) {
   return seed === null ? settings : { ...settings, seed: formatSeed(seed) };
 }
@@ -16,6 +16,10 @@ function parsePlayParams(params, allowedValues) {
   const seed = parseSeed(String(params.seed ?? ""));
   const isValid = seed.status !== "invalid" && entries.every(([, value]) => value !== undefined);
   return isValid ? { settings: Object.fromEntries(entries), seed: seed.value } : null;
+}
+
+export function parseDrillParams(params) {
+  return parsePlayParams(params, {});
 }
 
 export function parseDivisorGameParams(params) {

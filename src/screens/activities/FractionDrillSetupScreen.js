@@ -15,7 +15,7 @@ import { SeedPicker } from "../../components/SeedPicker";
 import { selectBestDrillScore } from "../../context/drillAttemptsSlice";
 import { DRILL_LENGTH } from "../../domain/fractions/drill";
 import { FRACTIONS_ACTIVITY } from "../../domain/fractions/exercise";
-import { formatSeed } from "../../domain/seed";
+import { createPlayParams } from "../../domain/games/playParams";
 
 const EXAMPLE_FRACTION = { numerator: 30, denominator: 42 };
 const RULE_KEYS = ["length", "point", "irreducible"];
@@ -27,8 +27,7 @@ export function FractionDrillSetupScreen() {
   const bestScore = useSelector((state) => selectBestDrillScore(state, FRACTIONS_ACTIVITY));
 
   function handleStart() {
-    const params = seed === null ? {} : { seed: formatSeed(seed) };
-    router.navigate({ pathname: "/play/fractions", params });
+    router.navigate({ pathname: "/play/fractions", params: createPlayParams({}, seed) });
   }
 
   return (
@@ -43,6 +42,7 @@ export function FractionDrillSetupScreen() {
         }
         rules={RULE_KEYS.map((key) => t(`drill.rules.${key}`, { total: DRILL_LENGTH }))}
         bestScore={bestScore}
+        bestScoreLabel={t("common:score.best")}
         onStart={handleStart}
       >
         <Card title={t("common:seed.label")}>

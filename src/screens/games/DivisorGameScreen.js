@@ -1,12 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
 
 import { DivisorRound } from "../../components/divisorGame/DivisorRound";
+import { selectBestScore } from "../../context/gameScoresSlice";
 import { parseDivisorGameParams } from "../../domain/games/playParams";
-import { useGameRound } from "../../hooks/useGameRound";
+import { useRound } from "../../hooks/useRound";
 import { NotFoundScreen } from "../NotFoundScreen";
 
 function DivisorGame({ settings, seed }) {
-  const [round, startNextRound] = useGameRound("divisibox", settings.mode, seed);
+  const [round, startNextRound] = useRound(
+    (state) => selectBestScore(state, "divisibox", settings.mode),
+    seed,
+  );
   return (
     <DivisorRound key={round.id} round={round} settings={settings} onPlayAgain={startNextRound} />
   );

@@ -8,7 +8,7 @@ import { SetupLayout } from "../../components/score/SetupLayout";
 import { SetupOptions } from "../../components/score/SetupOptions";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { selectJuniperBestScore, startJuniperGame } from "../../context/juniperGameSlice";
+import { gameStarted, selectJuniperBestScore } from "../../context/juniperGameSlice";
 import { GRID_SIZES, MAX_CHAIN_LENGTHS, MODES, OPPONENTS } from "../../domain/games/juniperRules";
 import { colors } from "../../helpers/theme";
 import { useJuniperTexts } from "../../hooks/useJuniperTexts";
@@ -26,7 +26,7 @@ export function JuniperSetupScreen() {
   const isDuo = settings.mode === "duo";
 
   function handleStart() {
-    dispatch(startJuniperGame(settings));
+    dispatch(gameStarted(settings));
     router.navigate("/play/juniper");
   }
 
@@ -44,7 +44,7 @@ export function JuniperSetupScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t("title")} />
+      <ScreenHeader title={t("games:juniper.title")} />
       <SetupLayout
         tone="purple"
         illustration={<JuniperIllustration arrowColor={colors.heroText} />}

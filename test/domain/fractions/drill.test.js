@@ -3,11 +3,11 @@ import * as fc from "fast-check";
 import {
   advanceDrill,
   answerFraction,
-  countCorrectAnswers,
   createDrill,
   generateDrillFractions,
 } from "../../../src/domain/fractions/drill";
 import { computeFractionGcd, reduceFraction } from "../../../src/domain/fractions/reducedFraction";
+import { countCorrectAnswers } from "../../../src/domain/games/answers";
 
 function assertForEverySeed(assertFractions) {
   fc.assert(fc.property(fc.nat(), (seed) => assertFractions(generateDrillFractions(seed))));

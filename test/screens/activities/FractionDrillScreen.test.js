@@ -1,22 +1,25 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { DeviceEventEmitter } from "react-native";
 
 import { generateDrillFractions } from "../../../src/domain/fractions/drill";
 import { computeFractionGcd, reduceFraction } from "../../../src/domain/fractions/reducedFraction";
-import { DOUBLE_TAP_TIMEOUT_MS } from "../../../src/hooks/useDoubleTapGuard";
-import { pressContinue, submitFraction } from "../../support/fractions";
+import { submitFraction } from "../../support/fractions";
+import { pressAfterDelay } from "../../support/playGames";
 import {
   PHONE,
-  advanceTime,
   enterText,
   press,
   pressHardwareBack,
   pressInDialog,
   renderApp,
+  resizeWindow,
 } from "../../support/renderApp";
 
 const DRILL_URL = "/play/fractions?seed=0042";
 const FRACTIONS = generateDrillFractions(42);
 const SOLUTIONS = FRACTIONS.map(reduceFraction);
+const LANDSCAPE_PHONE = { width: PHONE.height, height: PHONE.width };
 const WRONG_ANSWER = { numerator: 99, denominator: 2 };
 
 const formatLabel = ({ numerator, denominator }) => `${numerator} over ${denominator}`;
@@ -24,7 +27,7 @@ const formatLabel = ({ numerator, denominator }) => `${numerator} over ${denomin
 async function playAnswers(answers) {
   for (const answer of answers) {
     await submitFraction(answer);
-    await pressContinue();
+    await pressAfterDelay("Continue");
   }
 }
 
@@ -44,7 +47,7 @@ test("a drill starts without a class code, in French on a phone", async () => {
 
   await press("Commencer");
 
-  expect(screen.getByText("1 sur 10")).toBeOnTheScreen();
+  expect(screen.getByText("Fraction 1 sur 10")).toBeOnTheScreen();
 });
 
 test("a malformed class code in the route is not found", async () => {
@@ -116,11 +119,62 @@ test("a second round is compared with the first", async () => {
   await playAnswers(SOLUTIONS);
   expect(screen.getByText("New record")).toBeOnTheScreen();
 
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
-  await press("Play again");
+  await pressAfterDelay("Play again");
   await playAnswers(SOLUTIONS);
 
   expect(screen.getByText("Best: 10")).toBeOnTheScreen();
+});
+
+test("Back to activities leaves only the Activities root in its stack", async () => {
+  await renderApp("/");
+  for (const label of ["Irreducible fractions", "Practise", "Start"]) await press(label);
+  await playAnswers(Array(10).fill(WRONG_ANSWER));
+
+  await pressAfterDelay("Back to activities");
+
+  expect(screen).toHavePathname("/");
+  expect(router.canDismiss()).toBe(false);
+});
+
+test("answers and the end have their sounds", async () => {
+  const collections = { settings: { language: "en", sound: true } };
+  const { playSound } = await renderApp(DRILL_URL, { collections });
+
+  await playAnswers([...SOLUTIONS.slice(0, -1), WRONG_ANSWER]);
+
+  expect(playSound.mock.calls.flat().slice(-3)).toEqual(["correct", "incorrect", "complete"]);
+});
+
+test("rotating keeps a typed answer", async () => {
+  await renderApp(DRILL_URL, { windowSize: PHONE });
+  await enterText("Numerator", "12");
+
+  await resizeWindow(LANDSCAPE_PHONE);
+
+  expect(screen.getByDisplayValue("12")).toBeOnTheScreen();
+});
+
+describe("with the system keyboard open", () => {
+  const emitKeyboardEvent = (eventName) =>
+    act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 0, screenY: 0 } }));
+
+  afterEach(() => emitKeyboardEvent("keyboardDidHide"));
+
+  test("a phone repeats the fraction beside the fields", async () => {
+    await renderApp(DRILL_URL, { windowSize: PHONE });
+
+    emitKeyboardEvent("keyboardDidShow");
+
+    expect(screen.getAllByLabelText(formatLabel(FRACTIONS[0]))).toHaveLength(2);
+  });
+
+  test("a phone in landscape gives the height of Check to the fields", async () => {
+    await renderApp(DRILL_URL, { windowSize: LANDSCAPE_PHONE });
+
+    emitKeyboardEvent("keyboardDidShow");
+
+    expect(screen.queryByLabelText("Check")).toBeNull();
+  });
 });
 
 test("an abandoned drill is not saved", async () => {

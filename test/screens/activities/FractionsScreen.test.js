@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { listPrimeFactors } from "../../../src/domain/arithmetic/factorization";
 import { LESSON_FRACTIONS, PRIME_TILES } from "../../../src/domain/fractions/exercise";
 import { cancelCommonFactors, reduceFraction } from "../../../src/domain/fractions/reducedFraction";
-import { pressContinue, pressPrimeTiles, submitFraction } from "../../support/fractions";
+import { pressPrimeTiles, submitFraction } from "../../support/fractions";
+import { pressAfterDelay } from "../../support/playGames";
 import {
   PHONE,
   enterText,
@@ -48,7 +49,7 @@ async function reachAnswer(fraction) {
     await press(label);
     await press(denominatorLabels[index]);
   }
-  await press("Check");
+  await pressAfterDelay("Check");
 }
 
 async function solveFraction(fraction) {
@@ -71,7 +72,7 @@ test("the lesson is played to its summary, with wrong answers on the way", async
     await reachAnswer(fraction);
     await submitFraction(fraction);
     await submitFraction(reduceFraction(fraction));
-    await pressContinue();
+    await pressAfterDelay("Continue");
   }
 
   expect(screen.getByText("What you have learnt")).toBeOnTheScreen();
@@ -121,7 +122,7 @@ test.each([
   await renderApp("/fractions");
   await reachCancellation(FIRST_FRACTION);
 
-  for (const label of labels) await press(label);
+  for (const label of labels) await pressAfterDelay(label);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -143,6 +144,15 @@ test.each([
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   },
 );
+
+test("a double tap on the denominator's Check is not taken for a finished cancellation", async () => {
+  await renderApp("/fractions");
+  await reachCancellation(FIRST_FRACTION);
+
+  await press("Check");
+
+  expect(screen.getByText("Well factorised!")).toBeOnTheScreen();
+});
 
 test("a relaunch resumes after the last solved fraction", async () => {
   const { storage } = await renderApp("/fractions");

@@ -5,6 +5,7 @@ import { createGameScore } from "../../fixtures/createGameScore";
 import { getShownNumber, pressAfterDelay, submitSelection } from "../../support/playGames";
 import {
   PHONE,
+  TABLET,
   press,
   pressHardwareBack,
   pressInDialog,
@@ -102,11 +103,11 @@ describe("a question", () => {
     expect(playSound.mock.calls.flat()).toEqual(["tap", "tap", "correct", "tap", "incorrect"]);
   });
 
-  test("a change of window size keeps the selection", async () => {
+  test("rotating keeps the selection", async () => {
     await renderApp(TABLES_URL);
     await press("3");
 
-    await resizeWindow(PHONE);
+    await resizeWindow({ width: TABLET.height, height: TABLET.width });
 
     expect(screen.getByRole("checkbox", { name: "3" })).toBeChecked();
   });
@@ -122,6 +123,14 @@ describe("the end of a round", () => {
     expect(screen.getByText("New record")).toBeOnTheScreen();
     expect(screen.getByText("Class code: 0427")).toBeOnTheScreen();
     expect(screen.getByText("63 = 10 × 6 + 3")).toBeOnTheScreen();
+  });
+
+  test("under reduced motion the score does not count up", async () => {
+    await renderApp(TABLES_URL, { isMotionReduced: true });
+
+    await finishRound(2);
+
+    expect(screen.getByText("2 / 10")).toBeOnTheScreen();
   });
 
   test("a lower score shows the best score instead of a record", async () => {

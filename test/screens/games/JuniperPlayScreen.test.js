@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import { findOptimalMove } from "../../../src/domain/games/juniperStrategy";
+import { END_DELAY_MS } from "../../../src/hooks/useIsEndShown";
+import { createGameScore } from "../../fixtures/createGameScore";
 import { finishGame, playNumbers, startJuniperGame } from "../../support/juniper";
+import { pressAfterDelay } from "../../support/playGames";
 import {
   PHONE,
   advanceTime,
@@ -15,15 +20,7 @@ import {
 const SHORTEST_CHAIN = [8, 1, 17];
 const LONGEST_CHAIN = [8, 16, 4, 12, 6, 18, 9, 3, 15, 5, 10, 20, 2, 14, 7, 1, 11];
 const COMPUTER_DELAY_MS = 800;
-const BEST_SCORE = {
-  id: "best",
-  game: "juniper",
-  settingsKey: "solo-20",
-  mode: "solo",
-  score: 9,
-  chain: null,
-  at: "2027-01-11T08:00:00.000Z",
-};
+const BEST_SCORE = createGameScore("juniper", "solo-20", 9);
 
 function readChain() {
   const label = screen.getByLabelText(/^Chain: /).props["aria-label"];
@@ -65,6 +62,17 @@ describe("an illegal tap", () => {
     expect(readChain()).toEqual([8]);
   });
 
+  test("flashes without shaking under reduced motion", async () => {
+    await startJuniperGame(["20"], { isMotionReduced: true });
+
+    await press("7");
+    await advanceTime(40);
+
+    const { opacity, transform } = getAnimatedStyle(screen.getByTestId("rejection-flash"));
+    expect(opacity).toBeGreaterThan(0.9);
+    expect(transform[0].translateX).toBeCloseTo(0);
+  });
+
   test("on an unrelated number shows the division", async () => {
     await startJuniperGame(["20"]);
 
@@ -79,6 +87,15 @@ describe("an illegal tap", () => {
     await playNumbers([8, 4]);
 
     await press("8, played on move 1");
+
+    expect(screen.getByText("8 has already been played.")).toBeOnTheScreen();
+  });
+
+  test("on the current number says that it is used", async () => {
+    await startJuniperGame(["20"]);
+    await press("8");
+
+    await pressAfterDelay("8, played on move 1");
 
     expect(screen.getByText("8 has already been played.")).toBeOnTheScreen();
   });
@@ -152,18 +169,30 @@ describe("solo", () => {
     await startJuniperGame(["20"]);
     await finishGame(SHORTEST_CHAIN);
 
-    await press("Play again");
+    await pressAfterDelay("Play again");
 
     expect(screen.getByLabelText("Chain length: 0 out of a possible 17")).toBeOnTheScreen();
   });
 
-  test("Back to games opens the Games root", async () => {
+  test("a second game is compared with the first", async () => {
     await startJuniperGame(["20"]);
     await finishGame(SHORTEST_CHAIN);
 
-    await press("Back to games");
+    await pressAfterDelay("Play again");
+    await finishGame(SHORTEST_CHAIN);
+
+    expect(screen.getByText("Best: 3")).toBeOnTheScreen();
+  });
+
+  test("Back to games leaves only the Games root in its stack", async () => {
+    await renderApp("/games");
+    for (const label of ["Juniper Green", "20", "Start"]) await press(label);
+    await finishGame(SHORTEST_CHAIN);
+
+    await pressAfterDelay("Back to games");
 
     expect(screen).toHavePathname("/games");
+    expect(router.canDismiss()).toBe(false);
   });
 });
 
@@ -224,10 +253,19 @@ describe("duo", () => {
       await press(String(move));
       await advanceTime(COMPUTER_DELAY_MS);
     }
-    await advanceTime(1000);
+    await advanceTime(END_DELAY_MS);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
+});
+
+test("a double tap on a legal number is not a mistake", async () => {
+  await startJuniperGame(["20"]);
+  await press("8");
+
+  await press("8, played on move 1");
+
+  expect(screen.queryByTestId("rejection-flash")).toBeNull();
 });
 
 test("an abandoned game is not saved", async () => {

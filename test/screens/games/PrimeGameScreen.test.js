@@ -199,12 +199,12 @@ describe("countdown", () => {
     await expectTimeToEndIn(30000);
   });
 
-  test("a change of window size keeps the game", async () => {
-    await startGame();
+  test("rotating keeps the game", async () => {
+    await startGame({ windowSize: PHONE });
     await answerCorrectly();
     await advanceTime(5000);
 
-    await resizeWindow(PHONE);
+    await resizeWindow({ width: PHONE.height, height: PHONE.width });
 
     expect(getShownNumber()).toBe(73);
     await expectTimeToEndIn(25000);

@@ -1,17 +1,13 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_CHAIN_LENGTHS, listAdjacentNumbers } from "../../domain/games/juniperRules";
-import { computeStarCount } from "../../domain/games/stars";
 import { colors, spacing } from "../../helpers/theme";
-import { useExitToGames } from "../../hooks/useExitToGames";
 import { useLayout } from "../../hooks/useLayout";
-import { usePlaySound } from "../../hooks/usePlaySound";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
+import { GameEnd } from "../games/GameEnd";
 import { NumberTile } from "../NumberTile";
-import { EndLayout } from "../score/EndLayout";
 import { ScorePanel } from "../score/ScorePanel";
 import { ChainTiles } from "./ChainTiles";
 import { RejectionReview } from "./RejectionReview";
@@ -19,7 +15,7 @@ import { WinnerPanel } from "./WinnerPanel";
 
 const MAX_LENGTH_WITH_LARGE_TILES = 20;
 
-function SoloScorePanel({ game: { gridSize, used, previousBestScore } }) {
+function SoloScorePanel({ round, game: { gridSize, used } }) {
   const { t } = useTranslation("juniper");
   const maxLength = MAX_CHAIN_LENGTHS[gridSize];
 
@@ -27,28 +23,28 @@ function SoloScorePanel({ game: { gridSize, used, previousBestScore } }) {
     <ScorePanel
       score={used.length}
       maxScore={maxLength}
-      starCount={computeStarCount(used.length, maxLength)}
-      previousBestScore={previousBestScore}
+      round={round}
       caption={t(used.length === maxLength ? "end.longest" : "end.shorter", { maxLength })}
     />
   );
 }
 
 /** The end screen of `game`. `rejections` are its illegal taps. */
-export function JuniperResult({ game, rejections, onPlayAgain }) {
+export function JuniperEnd({ round, game, rejections, onPlayAgain }) {
   const { t } = useTranslation("juniper");
   const { isWide } = useLayout();
-  const exitToGames = useExitToGames();
-  const playSound = usePlaySound();
   const { mode, gridSize, used, current } = game;
   const tileSize = isWide && used.length <= MAX_LENGTH_WITH_LARGE_TILES ? 64 : 36;
 
-  useEffect(() => {
-    playSound("complete");
-  }, [playSound]);
-
-  const details = (
-    <>
+  return (
+    <GameEnd
+      game="juniper"
+      settings={game}
+      summary={
+        mode === "duo" ? <WinnerPanel game={game} /> : <SoloScorePanel round={round} game={game} />
+      }
+      onPlayAgain={onPlayAgain}
+    >
       <Card title={t("chain.title")} entryIndex={0} style={styles.chainCard}>
         <View style={styles.chain}>
           <ChainTiles game={game} tileSize={tileSize} arrowColor={colors.textSecondary} isWrapped />
@@ -63,18 +59,7 @@ export function JuniperResult({ game, rejections, onPlayAgain }) {
         </View>
       </Card>
       {rejections.length > 0 && <RejectionReview rejections={rejections} />}
-    </>
-  );
-
-  return (
-    <EndLayout
-      tone="purple"
-      summary={mode === "duo" ? <WinnerPanel game={game} /> : <SoloScorePanel game={game} />}
-      details={details}
-      exitLabel={t("games:backToGames")}
-      onExit={exitToGames}
-      onPlayAgain={onPlayAgain}
-    />
+    </GameEnd>
   );
 }
 

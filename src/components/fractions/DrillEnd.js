@@ -1,26 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DRILL_LENGTH, listCorrectResults, listMisses } from "../../domain/fractions/drill";
-import { computeStarCount } from "../../domain/games/stars";
+import { DRILL_LENGTH } from "../../domain/fractions/drill";
 import { colors, palettes, radii, spacing } from "../../helpers/theme";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFractionFeedback } from "../../hooks/useFractionFeedback";
-import { useGoBack } from "../../hooks/useGoBack";
 import { Card } from "../Card";
-import { Explanation } from "../games/Explanation";
-import { EndLayout } from "../score/EndLayout";
+import { Explanation } from "../score/Explanation";
+import { RoundEnd } from "../score/RoundEnd";
 import { ScorePanel } from "../score/ScorePanel";
 import { StackedFraction } from "../StackedFraction";
 import { WorkedEquation } from "./WorkedEquation";
 
 function MissCard({ miss, index }) {
-  const { t } = useTranslation("fractions");
+  const { t } = useTranslation("games");
   const describeFeedback = useFractionFeedback();
   const { title, message } = describeFeedback(miss);
 
   return (
-    <Card title={t("drill.review")} entryIndex={index} style={styles.card}>
+    <Card title={t("review.mistakes")} entryIndex={index} style={styles.card}>
       <WorkedEquation fraction={miss.fraction} maxTileSize={44} isOnHero={false} />
       <View style={styles.answer}>
         <View>
@@ -55,40 +52,31 @@ function CorrectResultsCard({ results }) {
   );
 }
 
-/** The end screen of a drill. `seed` is its class code, or `null`. */
-export function DrillResult({ results, previousBestScore, seed, onPlayAgain }) {
+export function DrillEnd({ round, results, onPlayAgain }) {
   const { t } = useTranslation("fractions");
-  const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
-  const handleExit = useDoubleTapGuard(useGoBack());
-  const correctResults = listCorrectResults(results);
-  const score = correctResults.length;
-  const misses = listMisses(results);
+  const correctResults = results.filter(({ isCorrect }) => isCorrect);
+  const misses = results.filter(({ isCorrect }) => !isCorrect);
 
   return (
-    <EndLayout
-      tone="green"
+    <RoundEnd
+      tab="activities"
+      title={t("drill.title")}
+      subtitle={t("title")}
       summary={
         <ScorePanel
-          score={score}
+          round={round}
+          score={correctResults.length}
           maxScore={DRILL_LENGTH}
-          starCount={computeStarCount(score, DRILL_LENGTH)}
-          previousBestScore={previousBestScore}
-          seed={seed}
-          caption={misses.length === 0 ? t("drill.perfect") : undefined}
+          caption={misses.length === 0 ? t("games:review.perfect.title") : undefined}
         />
       }
-      details={
-        <>
-          {misses.map((miss, index) => (
-            <MissCard key={index} miss={miss} index={index} />
-          ))}
-          {score > 0 && <CorrectResultsCard results={correctResults} />}
-        </>
-      }
-      exitLabel={t("drill.exit")}
-      onExit={handleExit}
-      onPlayAgain={handlePlayAgain}
-    />
+      onPlayAgain={onPlayAgain}
+    >
+      {misses.map((miss, index) => (
+        <MissCard key={index} miss={miss} index={index} />
+      ))}
+      {correctResults.length > 0 && <CorrectResultsCard results={correctResults} />}
+    </RoundEnd>
   );
 }
 

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { countCorrectAnswers } from "../../domain/games/answers";
-import { QUESTION_COUNT } from "../../domain/games/divisorGame";
 import { colors, palettes, radii, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
@@ -13,19 +12,20 @@ function getSegmentColor(answer, isCurrent) {
   return isCurrent ? palettes.purple.fill : colors.track;
 }
 
-/** The header content of a divisor game: one segment per question, and the score. */
-export function QuestionProgress({ questionIndex, answers }) {
-  const { t } = useTranslation("divisorGame");
+/**
+ * The header content of a round: `label`, one segment per question, and the score.
+ * `answers` is `[{ isCorrect }]`.
+ */
+export function RoundProgress({ label, questionIndex, questionCount, answers, tone }) {
+  const { t } = useTranslation("games");
   const { isWide } = useLayout();
 
   return (
     <>
       <View style={styles.progress}>
-        <AppText variant="label">
-          {t("progress", { position: questionIndex + 1, total: QUESTION_COUNT })}
-        </AppText>
+        <AppText variant="label">{label}</AppText>
         <View aria-hidden style={styles.segments}>
-          {Array.from({ length: QUESTION_COUNT }, (_, index) => (
+          {Array.from({ length: questionCount }, (_, index) => (
             <View
               key={index}
               style={[
@@ -39,7 +39,7 @@ export function QuestionProgress({ questionIndex, answers }) {
       <Chip
         isLarge={isWide}
         icon="star"
-        tone="purple"
+        tone={tone}
         label={t("points", { count: countCorrectAnswers(answers) })}
       />
     </>
