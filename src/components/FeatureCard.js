@@ -52,7 +52,7 @@ export function FeatureCard({
         <View style={[styles.illustration, { transform: [{ scale }] }]}>{illustration}</View>
       </View>
       <View style={[styles.texts, isWide ? styles.wideTexts : styles.compactTexts]}>
-        <AppText variant="heading" size={isWide ? 21 : 19}>
+        <AppText variant="heading" size={isWide ? 20 : 19}>
           {title}
         </AppText>
         <AppText variant="secondary">{description}</AppText>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, colors, radii, spacing } from "../helpers/theme";
 import { AppText } from "./AppText";
 
-/** A single choice among `options`: `[{ value, label, disabled }]`. `label` names the group. */
+/** A single choice among `options`: `[{ value, label }]`. `label` names the group. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -15,12 +15,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
               isSelected && styles.selectedSegment,
-              (pressed || option.disabled) && styles.dimmedSegment,
+              pressed && styles.pressedSegment,
             ]}
           >
             <AppText
@@ -57,5 +56,5 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   selectedSegment: { backgroundColor: colors.surface, borderColor: colors.borderStrong },
-  dimmedSegment: { opacity: 0.55 },
+  pressedSegment: { opacity: 0.55 },
 });
