@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer, useState } from "react";
+import { useRef, useState } from "react";
 import { useStore } from "react-redux";
 
 import {
@@ -40,55 +40,49 @@ function loadSieve(store) {
   return grid ? restoreSieve(grid) : createSieve(SIEVE_SIZES[0]);
 }
 
-function reduceSieve(sieve, action) {
-  switch (action.type) {
-    case "numberTapped":
-      return tapNumber(sieve, action.number);
-    case "segmentDragged":
-      return crossNumbers(sieve, listNumbersOnSegment(action.startNumber, action.endNumber));
-    case "remainingMultiplesCrossed":
-      return crossRemainingMultiples(sieve);
-    case "sieveCreated":
-      return createSieve(action.maxNumber);
-  }
-}
-
-/**
- * Resumes the saved sieve, plays the sound of each move and saves it. The store is read once, not
- * subscribed to, so that saving renders nothing.
- */
+/** Resumes the saved sieve, plays the sound of each move and saves it. */
 export function useSieve() {
   const store = useStore();
   const playSound = usePlaySound();
-  const [sieve, dispatch] = useReducer(reduceSieve, store, loadSieve);
+  const [sieve, setSieve] = useState(() => loadSieve(store));
   const [restartCount, setRestartCount] = useState(0);
-  const { outcome } = sieve;
+  // A drag can report several moves between two renders, and cells need stable callbacks.
+  const latestSieveRef = useRef(sieve);
 
-  const handleOutcome = useEffectEvent((code) => {
+  function replaceSieve(nextSieve) {
+    latestSieveRef.current = nextSieve;
+    setSieve(nextSieve);
+  }
+
+  /** Saves in the event handler, not in an effect, so that the home card needs no second commit. */
+  function applyMove(computeNextSieve) {
+    const nextSieve = computeNextSieve(latestSieveRef.current);
+    if (nextSieve === latestSieveRef.current) return;
+    replaceSieve(nextSieve);
+
+    const { code } = nextSieve.outcome;
     if (code in SOUNDS_BY_OUTCOME_CODE) playSound(SOUNDS_BY_OUTCOME_CODE[code]);
     if (GRID_CHANGE_OUTCOME_CODES.includes(code)) {
-      const step = countCompletedSteps(sieve);
-      store.dispatch(sieveGridChanged({ step, grid: serializeSieve(sieve) }));
+      const step = countCompletedSteps(nextSieve);
+      store.dispatch(sieveGridChanged({ step, grid: serializeSieve(nextSieve) }));
     }
-  });
-
-  useEffect(() => {
-    if (outcome) handleOutcome(outcome.code);
-  }, [outcome]);
+  }
 
   function restartSieve(maxNumber) {
     store.dispatch(activityRestarted("sieve"));
-    dispatch({ type: "sieveCreated", maxNumber });
+    replaceSieve(createSieve(maxNumber));
     setRestartCount((count) => count + 1);
   }
 
   return {
     sieve,
     restartCount,
-    tapCell: (number) => dispatch({ type: "numberTapped", number }),
+    tapCell: (number) => applyMove((latestSieve) => tapNumber(latestSieve, number)),
     dragOverCells: (startNumber, endNumber) =>
-      dispatch({ type: "segmentDragged", startNumber, endNumber }),
-    crossRemainingCells: () => dispatch({ type: "remainingMultiplesCrossed" }),
+      applyMove((latestSieve) =>
+        crossNumbers(latestSieve, listNumbersOnSegment(startNumber, endNumber)),
+      ),
+    crossRemainingCells: () => applyMove(crossRemainingMultiples),
     restartSieve,
   };
 }

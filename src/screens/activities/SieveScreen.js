@@ -22,6 +22,7 @@ export function SieveScreen() {
     useSieve();
   const [pendingSize, setPendingSize] = useState(null);
   const { maxNumber } = sieve;
+  const isStarted = isSieveStarted(sieve);
   const gridLayout = useSieveLayout(maxNumber);
   const isSizePickerInHeader = isWide || isLandscape;
   // A fixed height keeps the cells still while the panel below them changes.
@@ -29,7 +30,7 @@ export function SieveScreen() {
 
   function handleSelectSize(size) {
     if (size === maxNumber) return;
-    if (isSieveStarted(sieve)) setPendingSize(size);
+    if (isStarted) setPendingSize(size);
     else restartSieve(size);
   }
 

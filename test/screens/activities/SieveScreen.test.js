@@ -143,6 +143,17 @@ test("a tap is one commit that renders only the cell it crosses", async () => {
   faceSpy.mockRestore();
 });
 
+test("a tap that changes the home card is still one commit", async () => {
+  const onRender = jest.fn();
+  await renderApp("/", { onRender });
+  await press("Sieve of Eratosthenes");
+  onRender.mockClear();
+
+  await press("2");
+
+  expect(onRender).toHaveBeenCalledTimes(1);
+});
+
 test("a fast drag down a column crosses every multiple on its way", async () => {
   await renderApp("/sieve", { windowSize: PHONE });
   await press("2");
