@@ -18,16 +18,19 @@ export function CollatzScreen() {
   const router = useRouter();
   const { isWide, isLandscape } = useLayout();
   const isNarrow = !isWide && !isLandscape;
+  const questionsButton = (
+    <Button
+      label={t("questionsTitle")}
+      icon="bulb"
+      tone="yellow"
+      onPress={() => router.navigate("/syracuse/questions")}
+    />
+  );
 
   return (
     <Screen>
-      <ScreenHeader title={t("title")} subtitle={isNarrow ? undefined : t("goal")}>
-        <Button
-          label={t(isNarrow ? "shortQuestionsTitle" : "questionsTitle")}
-          icon={isNarrow ? undefined : "bulb"}
-          tone="yellow"
-          onPress={() => router.navigate("/syracuse/questions")}
-        />
+      <ScreenHeader title={t("title")} subtitle={t("goal")}>
+        {!isNarrow && questionsButton}
       </ScreenHeader>
       <Calculator
         fields={{ startValue: { label: t("startValue"), ...START_VALUE_RANGE } }}
@@ -41,6 +44,7 @@ export function CollatzScreen() {
         }}
         renderResult={({ startValue }) => <CollatzResult startValue={startValue} />}
       />
+      {isNarrow && questionsButton}
     </Screen>
   );
 }
