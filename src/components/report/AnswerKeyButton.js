@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../Button";
 
 /** Opens the final screen of a finished quiz, which shows its answer key. */
-export function AnswerKeyButton({ sessionId, style }) {
+export function AnswerKeyButton({ sessionId }) {
   const { t } = useTranslation("quiz");
   const router = useRouter();
 
@@ -12,7 +12,6 @@ export function AnswerKeyButton({ sessionId, style }) {
     <Button
       label={t("answerKey.title")}
       icon="key-outline"
-      style={style}
       onPress={() => router.navigate(`/run/${sessionId}`)}
     />
   );

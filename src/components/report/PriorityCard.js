@@ -66,9 +66,9 @@ export function PriorityCard({ sessionId, report, style }) {
           />
         )}
       </Pane>
-      <View style={styles.actions}>
-        <ProjectButton sessionId={sessionId} style={styles.action} />
-        <AnswerKeyButton sessionId={sessionId} style={styles.action} />
+      <View style={[styles.actions, !isNarrow && styles.actionRow]}>
+        <ProjectButton sessionId={sessionId} style={!isNarrow && styles.projectButton} />
+        <AnswerKeyButton sessionId={sessionId} />
       </View>
     </Card>
   );
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, gap: 10 },
   fullWidth: { width: "100%" },
   content: { gap: spacing.sm },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
+  actions: { gap: spacing.sm },
+  actionRow: { flexDirection: "row" },
+  projectButton: { flex: 1 },
 });
