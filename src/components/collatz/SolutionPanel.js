@@ -3,12 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { palettes } from "../../helpers/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
-import { Button } from "../Button";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
+import { ContinueButton } from "../score/ContinueButton";
 
 const APPEARANCES = {
   solved: { tone: "green", icon: "checkmark-circle" },
@@ -19,7 +18,6 @@ const APPEARANCES = {
 export function SolutionPanel({ question: { id, values }, status, isLast, onContinue }) {
   const { t } = useTranslation("collatz");
   const { isWide } = useLayout();
-  const handleContinue = useDoubleTapGuard(onContinue);
   const { tone, icon } = APPEARANCES[status];
   const { fill, text } = palettes[tone];
   const title = t(`answer.${status}`);
@@ -37,12 +35,7 @@ export function SolutionPanel({ question: { id, values }, status, isLast, onCont
           {solution}
         </AppText>
       </Card>
-      <Button
-        label={t(isLast ? "answer.finish" : "answer.next")}
-        icon="arrow-forward"
-        tone="green"
-        onPress={handleContinue}
-      />
+      <ContinueButton label={t(isLast ? "answer.finish" : "answer.next")} onPress={onContinue} />
     </>
   );
 }
