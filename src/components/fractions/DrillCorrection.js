@@ -12,12 +12,12 @@ import { ExercisePanel } from "./ExercisePanel";
 import { FractionFeedback } from "./FractionFeedback";
 import { WorkedEquation } from "./WorkedEquation";
 
-function AnswerCard({ feedback: { isCorrect, answer } }) {
+function AnswerCard({ feedback: { isCorrect, answer }, style }) {
   const { t } = useTranslation("fractions");
   const tone = isCorrect ? "green" : "red";
 
   return (
-    <Card title={t("drill.answer")} tone={tone} style={styles.growing}>
+    <Card title={t("drill.answer")} tone={tone} style={style}>
       <View style={styles.answer}>
         <StackedFraction {...answer} size={44} color={palettes[tone].text} />
       </View>
@@ -39,8 +39,16 @@ export function DrillCorrection({ feedback, onContinue }) {
       }
       controls={
         <View style={[styles.cards, isLandscape ? styles.growing : styles.row]}>
-          {isWide && <AnswerCard feedback={feedback} />}
-          <CorrectionCard fraction={fraction} style={styles.growing} />
+          {isWide && (
+            <AnswerCard
+              feedback={feedback}
+              style={isLandscape ? styles.growing : styles.narrowCard}
+            />
+          )}
+          <CorrectionCard
+            fraction={fraction}
+            style={isLandscape ? styles.growing : styles.wideCard}
+          />
         </View>
       }
       feedback={<FractionFeedback feedback={feedback} />}
@@ -53,5 +61,7 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   row: { flexDirection: "row" },
   growing: { flexGrow: 1 },
+  narrowCard: { flex: 1 },
+  wideCard: { flex: 2 },
   answer: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
 });

@@ -10,6 +10,8 @@ import { Icon } from "../Icon";
 import { PressableSurface } from "../PressableSurface";
 
 const MIN_FONT_SIZE_WITH_MOVE_NUMBER = 20;
+/** Keeps "100" on one line in a ten-column grid 360 points wide. */
+const THREE_DIGIT_FONT_RATIO = 0.85;
 
 /** Flashes once on mount. Only the rejected cell has one, which keeps the other cells cheap. */
 function RejectionFlash({ radius, iconSize }) {
@@ -66,7 +68,7 @@ export const JuniperCell = memo(function JuniperCell({
       )}
       <AppText
         variant="number"
-        size={fontSize}
+        size={number >= 100 && !isLarge ? fontSize * THREE_DIGIT_FONT_RATIO : fontSize}
         isFixedSize
         color={textColor}
         style={isUsed && !isLarge && !isCurrent && styles.struckNumber}

@@ -14,6 +14,7 @@ const WIDE_METRICS = {
   60: { landscapeColumnCount: 10, portraitColumnCount: 6, fontSize: 27, gap: 8 },
   100: { landscapeColumnCount: 10, portraitColumnCount: 10, fontSize: 22, gap: 5 },
 };
+/** Grids 20 and 40 have fewer than ten columns, which keeps their cells at a full touch size. */
 const COMPACT_METRICS = {
   20: { landscapeColumnCount: 5, portraitColumnCount: 4, fontSize: 26, gap: 6 },
   40: { landscapeColumnCount: 8, portraitColumnCount: 5, fontSize: 20, gap: 4 },
