@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -15,7 +15,7 @@ import { SplitLayout } from "./SplitLayout";
 const ERROR_TEXT_HEIGHT = 42;
 
 /**
- * Number fields, keypad and Calculate button beside a result.
+ * Number fields, keypad and Calculate button, with a result.
  * - `fields`: `{ [name]: { label, min, max } }`.
  * - `renderResult(values)` is shown from Calculate until the next edit.
  * - `placeholder`: the props of CalculatorPlaceholder, shown the rest of the time.
@@ -31,82 +31,77 @@ export function Calculator({
   renderNote,
   renderResult,
 }) {
-  const { isWide, isShort } = useLayout();
+  const { isWide, isShort, isLandscape } = useLayout();
   const entry = useNumberEntry(fields);
-  const [calculatedValues, setCalculatedValues] = useState(null);
+  const [isCalculated, setIsCalculated] = useState(false);
   const { values, pressKey, replaceTexts } = entry;
   const names = Object.keys(fields);
   const { min, max } = fields[names[0]];
   const hasError = names.some((name) => entry.fields[name].isInvalid);
-  // The buttons read the values from a ref, so that typing does not render them again.
-  const valuesRef = useRef(values);
-  useEffect(() => {
-    valuesRef.current = values;
-  }, [values]);
 
   function handleKeyPress(key) {
     pressKey(key);
-    setCalculatedValues(null);
+    setIsCalculated(false);
   }
 
   function handleChangeText(name, text) {
     entry.fields[name].onChangeText(text);
-    setCalculatedValues(null);
+    setIsCalculated(false);
   }
 
   function handleCalculate() {
-    if (valuesRef.current === null) return;
-    setCalculatedValues(valuesRef.current);
+    setIsCalculated(true);
     Keyboard.dismiss();
   }
 
   function handleSecondaryAction() {
     Keyboard.dismiss();
-    secondaryAction.onPress(valuesRef.current);
+    secondaryAction.onPress(values);
   }
 
   function handleSelectExample(example) {
     replaceTexts(Object.fromEntries(Object.entries(example).map(([name, n]) => [name, String(n)])));
-    setCalculatedValues(example);
+    setIsCalculated(true);
   }
 
+  // In portrait the keypad is beside the fields, and the result takes the full width below them.
   const inputPane = (
-    <>
-      {header}
-      <View style={isShort ? styles.inputRow : styles.inputColumn}>
-        {names.map((name) => (
-          <NumberField
-            key={name}
-            {...entry.fields[name]}
-            onChangeText={(text) => handleChangeText(name, text)}
-            onSubmit={handleCalculate}
-            style={isShort && styles.rowField}
+    <View style={styles.inputPane}>
+      <View style={styles.form}>
+        {header}
+        <View style={isShort ? styles.inputRow : styles.inputColumn}>
+          {names.map((name) => (
+            <NumberField
+              key={name}
+              {...entry.fields[name]}
+              onChangeText={(text) => handleChangeText(name, text)}
+              onSubmit={handleCalculate}
+              style={isShort && styles.rowField}
+            />
+          ))}
+          {isWide && !hasError && <RangeHint min={min} max={max} />}
+          {isLandscape && <Keypad onKeyPress={handleKeyPress} />}
+          <CalculatorActions
+            tone={tone}
+            secondaryAction={secondaryAction}
+            isDisabled={values === null}
+            onCalculate={handleCalculate}
+            onSecondaryAction={handleSecondaryAction}
           />
-        ))}
-        {isWide && !hasError && <RangeHint min={min} max={max} />}
-        <Keypad onKeyPress={handleKeyPress} />
-        <CalculatorActions
-          tone={tone}
-          secondaryAction={secondaryAction}
-          isDisabled={values === null}
-          onCalculate={handleCalculate}
-          onSecondaryAction={handleSecondaryAction}
-        />
+        </View>
       </View>
-    </>
+      {!isLandscape && <Keypad onKeyPress={handleKeyPress} style={styles.sideKeypad} />}
+    </View>
   );
 
   return (
     <SplitLayout
+      isSplit={isWide && isLandscape}
       narrowPane="start"
       start={inputPane}
       end={
-        values !== null && calculatedValues !== null ? (
-          <CalculatorResult
-            key={Object.values(calculatedValues).join()}
-            values={calculatedValues}
-            renderResult={renderResult}
-          />
+        isCalculated && values !== null ? (
+          renderResult(values)
         ) : (
           <>
             {renderNote?.(entry.fields)}
@@ -152,12 +147,10 @@ function CalculatorActions({ tone, secondaryAction, isDisabled, onCalculate, onS
   );
 }
 
-/** A component boundary, so that a change of focus does not render the result again. */
-function CalculatorResult({ values, renderResult }) {
-  return renderResult(values);
-}
-
 const styles = StyleSheet.create({
+  inputPane: { flexGrow: 1, flexDirection: "row", gap: spacing.lg },
+  form: { flex: 1, gap: spacing.md },
+  sideKeypad: { flexBasis: 0 },
   inputColumn: { flexGrow: 1, gap: spacing.md },
   inputRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   rowField: { flex: 1 },

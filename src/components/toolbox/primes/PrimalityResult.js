@@ -77,6 +77,7 @@ function TrialDivisionsCard({ n, divisionCount, lines }) {
       accessory={<Chip label={t("primes.divisionCount", { count: divisionCount })} tone="blue" />}
       entryIndex={1}
       onLayout={handleLayout}
+      style={styles.divisions}
     >
       <AppText variant="secondary">{t("primes.method", { n })}</AppText>
       <StepList steps={lines} renderStep={(line) => <StepLine {...line} size={size} />} />
@@ -99,5 +100,6 @@ export function PrimalityResult({ n }) {
 }
 
 const styles = StyleSheet.create({
+  divisions: { flexGrow: 1 },
   verdict: { alignItems: "center", gap: 2 },
 });

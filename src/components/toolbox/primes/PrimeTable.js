@@ -63,22 +63,25 @@ function PrimeGrid({ match }) {
 /** The table of primes, which scrolls to the searched number as it is typed. */
 export function PrimeTable() {
   const { t } = useTranslation("toolbox");
-  const { isWide, isShort, width } = useLayout();
+  const { isWide, isLandscape, width } = useLayout();
   const { fields, values, pressKey } = useNumberEntry(SEARCH_RANGES);
   const match = values?.n > 1 ? searchPrimeTable(values.n) : null;
-  const isSplit = isWide || isShort;
+  const hasHint = fields.n.text === "" && (isWide || isLandscape);
 
   return (
-    <View style={[styles.panes, isSplit && styles.splitPanes]}>
+    <View style={[styles.panes, isLandscape && styles.splitPanes]}>
       <ScrollArea
-        style={[styles.searchPane, isSplit && { width: width >= 1000 ? 324 : 264 }]}
+        style={[styles.searchPane, isLandscape && { width: width >= 1000 ? 324 : 264 }]}
         contentStyle={styles.searchContent}
       >
-        <NumberField {...fields.n} label={t("table.search")} onSubmit={Keyboard.dismiss} />
-        <Keypad onKeyPress={pressKey} style={styles.keypad} />
-        {match && <SearchResult match={match} />}
-        <UnitNote text={fields.n.text} />
-        {isSplit && fields.n.text === "" && <Feedback kind="hint" message={t("table.hint")} />}
+        <View style={styles.form}>
+          <NumberField {...fields.n} label={t("table.search")} onSubmit={Keyboard.dismiss} />
+          {isLandscape && <Keypad onKeyPress={pressKey} style={styles.keypad} />}
+          {match && <SearchResult match={match} />}
+          <UnitNote text={fields.n.text} />
+          {hasHint && <Feedback kind="hint" message={t("table.hint")} />}
+        </View>
+        {!isLandscape && <Keypad onKeyPress={pressKey} style={styles.sideKeypad} />}
       </ScrollArea>
       <PrimeGrid match={match} />
     </View>
@@ -89,9 +92,11 @@ const styles = StyleSheet.create({
   panes: { flex: 1, gap: spacing.md },
   splitPanes: { flexDirection: "row", gap: 20 },
   searchPane: { flexGrow: 0 },
-  searchContent: { gap: spacing.md },
-  // A constant height keeps the keys still when the search result changes size.
+  searchContent: { flexDirection: "row" },
+  form: { flex: 1, gap: spacing.md },
+  // Constant heights keep the keys still when the search result changes size.
   keypad: { flexGrow: 0, height: 380 },
+  sideKeypad: { flexBasis: 0, height: 232 },
   grid: { flex: 1, paddingBottom: 0 },
   shortGrid: { paddingTop: spacing.sm, gap: spacing.xs },
 });
