@@ -1,6 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
-import { TABLET, advanceTime, press, pressHardwareBack, renderApp } from "../../support/renderApp";
+import { TABLET, advanceTime, press, renderApp } from "../../support/renderApp";
 
 // Metro bundles the library's sources. The worklets of its CommonJS build, which Jest would load,
 // capture the whole react-native module and fail.
@@ -44,7 +45,8 @@ test("the close button dismisses the sheet", async () => {
 });
 
 test("the back button dismisses the sheet and stays on the tool", async () => {
-  await pressHardwareBack();
+  // Android sends the back button to an open Modal rather than to BackHandler.
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
   await advanceTime(ANIMATION_DURATION_MS);
 
   expect(screen.queryByText("Definition")).toBeNull();

@@ -1,11 +1,12 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useRef } from "react";
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../../helpers/theme";
+import { useElementSize } from "../../../hooks/useElementSize";
 import { useLayout } from "../../../hooks/useLayout";
 import { AppText } from "../../AppText";
 import { Button } from "../../Button";
@@ -37,61 +38,67 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-function ModalContainer({ children }) {
-  return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
-}
-
-/** The course card in a bottom sheet, which opens on mount and calls `onClose` once dismissed. */
+/**
+ * The course card in a bottom sheet, which opens on mount and calls `onClose` once dismissed.
+ * The native Modal keeps screen readers off the screen behind, and receives Android's back button.
+ */
 export function CourseSheet({ onClose }) {
   const { t } = useTranslation("toolbox");
   const insets = useSafeAreaInsets();
-  const { width } = useLayout();
+  const windowSize = useLayout();
+  const [{ width, height }, handleLayout] = useElementSize(windowSize);
   const sheetRef = useRef(null);
-  const dismissSheet = () => sheetRef.current.dismiss();
+  const dismissSheet = () => sheetRef.current.close();
   const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2);
-
-  useEffect(() => {
-    sheetRef.current.present();
-  }, []);
-  // Android's back button dismisses the sheet instead of leaving the screen.
-  usePreventRemove(true, dismissSheet);
+  const topInset = insets.top + spacing.sm;
 
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      // An accessible sheet would be a single element that hides its content from screen readers.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={t("course.title")}
-      topInset={insets.top + spacing.sm}
-      containerComponent={ModalContainer}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      style={{ marginHorizontal }}
-      onDismiss={onClose}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={dismissSheet}
     >
-      <BottomSheetScrollView>
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <View style={styles.header}>
-            <AppText variant="title" role="heading" size={24} style={styles.title}>
-              {t("course.title")}
-            </AppText>
-            <Button
-              isIconOnly
-              icon="close"
-              label={t("common:actions.close")}
-              onPress={dismissSheet}
-            />
-          </View>
-          <CourseCard />
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView onLayout={handleLayout} onAccessibilityEscape={dismissSheet}>
+        <BottomSheet
+          // A mounted sheet keeps a stale position when its container is resized.
+          key={[width, height, topInset].join()}
+          ref={sheetRef}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          enablePanDownToClose
+          // An accessible sheet would be a single element that hides its content from screen readers.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={t("course.title")}
+          topInset={topInset}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={{ marginHorizontal }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <View style={styles.header}>
+                <AppText variant="title" role="heading" size={24} style={styles.title}>
+                  {t("course.title")}
+                </AppText>
+                <Button
+                  isIconOnly
+                  icon="close"
+                  label={t("common:actions.close")}
+                  onPress={dismissSheet}
+                />
+              </View>
+              <CourseCard />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 
