@@ -25,6 +25,13 @@ function createResultState(toolId, suffix, inputs, cardTitleKey) {
   };
 }
 
+function createWholeTreeState(suffix, n) {
+  return {
+    ...createResultState("factorization", suffix, { n }, "toolbox:factorization.tree"),
+    run: calculate({ n }, "toolbox:factorization.expandTree"),
+  };
+}
+
 function createTableState(suffix, text) {
   return {
     name: `toolbox-prime-table-${suffix}`,
@@ -53,7 +60,6 @@ function createProjectorState(suffix, path, methodId, lineCount = Infinity) {
 
 const FIBONACCI_PAIR = { a: 701408733, b: 433494437 };
 const LARGE_PRIME_PAIR = { a: 999999937, b: 999999893 };
-const TREE_TITLE = "toolbox:factorization.tree";
 const VENN_TITLE = "toolbox:two-integers.primeFactors";
 
 module.exports = [
@@ -94,8 +100,8 @@ module.exports = [
     path: "/toolbox/factorization",
     run: calculate({ n: 2 ** 29 }, "toolbox:factorization.expanded"),
   },
-  createResultState("factorization", "power-tree", { n: 2 ** 29 }, TREE_TITLE),
-  createResultState("factorization", "most-divisors", { n: 735134400 }, TREE_TITLE),
+  createWholeTreeState("power-tree", 2 ** 29),
+  createWholeTreeState("most-divisors", 735134400),
   createResultState("factorization", "most-primes", { n: 223092870 }),
 
   {
@@ -119,7 +125,9 @@ module.exports = [
   createProjectorState("pairs", "divisors?n=36"),
   createProjectorState("rules", "divisors?n=735134400", "rules"),
   createProjectorState("primes", "primes?n=91", null, 3),
-  createProjectorState("division", "factorization?n=360"),
+  createProjectorState("tree", "factorization?n=360", "tree", 4),
+  createProjectorState("most-primes", "factorization?n=223092870", "tree"),
+  createProjectorState("venn", "two-integers?a=223092870&b=58", "primeFactors", 4),
   createProjectorState(
     "most-steps",
     `two-integers?${new URLSearchParams(FIBONACCI_PAIR)}`,

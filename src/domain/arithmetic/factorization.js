@@ -1,6 +1,9 @@
 import { listDivisorPairs } from "./divisors";
 import { findSmallestPrimeFactor } from "./primes";
 
+/** The worked steps of an integer with more prime factors than this start collapsed. */
+export const MAX_SHORT_FACTOR_COUNT = 12;
+
 /** Returns the repeated division of `n` down to 1, as `[{ dividend, prime, quotient }]`. */
 export function listDivisionSteps(n) {
   const divisionSteps = [];
@@ -15,6 +18,10 @@ export function listDivisionSteps(n) {
 /** Returns the prime factors of `n` in ascending order, with repeats. */
 export function listPrimeFactors(n) {
   return listDivisionSteps(n).map(({ prime }) => prime);
+}
+
+export function hasLongFactorization(n) {
+  return listPrimeFactors(n).length > MAX_SHORT_FACTOR_COUNT;
 }
 
 /** Returns `[{ prime, exponent }]` by ascending prime; `[]` for 1. */
@@ -33,11 +40,13 @@ export function expandFactorization(factorization) {
 
 /**
  * Returns the factor tree `{ value, children }` of `n` ≥ 2. Each composite splits into its two
- * closest factors, which keeps the tree balanced. A prime has no children.
+ * closest factors, which keeps the tree balanced. A prime has no children, nor has a node at
+ * `maxDepth`.
  */
-export function buildFactorTree(n) {
+export function buildFactorTree(n, maxDepth = Infinity) {
   const closestPair = listDivisorPairs(n).at(-1);
-  return { value: n, children: closestPair[0] === 1 ? [] : closestPair.map(buildFactorTree) };
+  const factors = closestPair[0] === 1 || maxDepth === 0 ? [] : closestPair;
+  return { value: n, children: factors.map((factor) => buildFactorTree(factor, maxDepth - 1)) };
 }
 
 /** Returns the nodes of `tree` that have children, in depth-first order. */

@@ -19,7 +19,7 @@ function Projector({ methods, inputs }) {
   const { isWide, isShort } = useLayout();
   const methodIds = Object.keys(methods);
   const [methodId, setMethodId] = useState(methodIds[0]);
-  const { question, lines, conclusion } = methods[methodId](inputs, format);
+  const { question, lines, conclusion, diagram } = methods[methodId](inputs, format);
   useWakeLock();
 
   // A phone in landscape has no room for the question on a row of its own.
@@ -38,7 +38,7 @@ function Projector({ methods, inputs }) {
           {question}
         </AppText>
       )}
-      <StepPlayer key={methodId} lines={lines} conclusion={conclusion} />
+      <StepPlayer key={methodId} lines={lines} conclusion={conclusion} diagram={diagram} />
     </Screen>
   );
 }

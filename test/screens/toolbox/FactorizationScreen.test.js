@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "../../support/renderApp";
+import { press, renderApp } from "../../support/renderApp";
 import { calculate, listEqualities, listTexts } from "../../support/toolbox";
 
 beforeEach(() => renderApp("/toolbox/factorization"));
@@ -35,4 +35,32 @@ test("the factor tree draws the splits that its label describes", async () => {
 
   const tree = screen.getByLabelText("60 = 6 × 10. 6 = 2 × 3. 10 = 2 × 5");
   expect(listTexts(tree)).toEqual(["60", "6", "2", "3", "10", "2", "5"]);
+});
+
+describe("with more than 12 prime factors", () => {
+  const listTreeNodes = () => listTexts(screen.getByLabelText(/^8,192 = 64 × 128/));
+
+  beforeEach(() => calculate({ n: 2 ** 13 }));
+
+  test("the middle of the repeated division is collapsed", () => {
+    const quotients = listTexts(screen.getByTestId("quotients"));
+
+    expect(quotients).toEqual(["8,192", "4,096", "2,048", "…", "4", "2", "1"]);
+  });
+
+  test("the collapsed divisions can be shown", async () => {
+    await press("Show 8 more lines");
+
+    expect(listTexts(screen.getByTestId("primes"))).toEqual(Array(13).fill("2"));
+  });
+
+  test("the tree stops two levels below its root", () => {
+    expect(listTreeNodes()).toEqual(["8,192", "64", "8", "8", "128", "8", "16"]);
+  });
+
+  test("the whole tree can be shown", async () => {
+    await press("Show the whole tree");
+
+    expect(listTreeNodes().filter((label) => label === "2")).toHaveLength(13);
+  });
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { PHONE, press, renderApp, resizeWindow } from "../../support/renderApp";
-import { enterInputs, listEqualities, listTexts } from "../../support/toolbox";
+import { enterInputs, getTextContent, listEqualities, listTexts } from "../../support/toolbox";
 
 const EUCLID_URL = "/steps/two-integers?a=42&b=30";
 
@@ -104,6 +104,63 @@ test.each([
   await press("Show the result");
 
   expect(listTexts(screen.getByTestId("conclusion"))).toEqual(expectedTexts);
+});
+
+describe("diagram", () => {
+  // The diagram is hidden from screen readers, which read the lines instead.
+  const QUERY_OPTIONS = { includeHiddenElements: true };
+  const queryDiagram = () => screen.queryByTestId("step-diagram", QUERY_OPTIONS);
+  const listLabels = (element) =>
+    within(element).queryAllByText(/./, QUERY_OPTIONS).map(getTextContent);
+
+  async function projectLines(path, method, lineCount) {
+    await renderApp(`/steps/${path}`);
+    await press(method);
+    for (let index = 0; index < lineCount; index += 1) await press("Next line");
+  }
+
+  test.each([
+    [0, ["60"]],
+    [1, ["60", "6", "10"]],
+    [3, ["60", "6", "2", "3", "10", "2", "5"]],
+  ])("after %i lines the tree has the nodes %j", async (lineCount, expectedLabels) => {
+    await projectLines("factorization?n=60", "Tree", lineCount);
+
+    expect(listLabels(queryDiagram())).toEqual(expectedLabels);
+  });
+
+  test.each([
+    [2, [[], [], []]],
+    [3, [[], ["2", "3"], []]],
+    [4, [["2"], ["2", "3"], ["3"]]],
+  ])("after %i lines the Venn diagram has the regions %j", async (lineCount, expectedRegions) => {
+    await projectLines("two-integers?a=12&b=18", "Factors", lineCount);
+
+    const regions = screen.getAllByTestId("venn-region", QUERY_OPTIONS);
+    expect(regions.map(listLabels)).toEqual(expectedRegions);
+  });
+
+  test.each([1, 7, 2 ** 13])("the tree of %i is not drawn", async (n) => {
+    await projectLines(`factorization?n=${n}`, "Tree", 0);
+
+    expect(queryDiagram()).toBeNull();
+  });
+
+  test("a phone does not draw the Venn diagram", async () => {
+    await projectLines("two-integers?a=12&b=18", "Factors", 0);
+
+    await resizeWindow(PHONE);
+
+    expect(queryDiagram()).toBeNull();
+  });
+
+  test("a tap on the diagram reveals one line", async () => {
+    await projectLines("factorization?n=60", "Tree", 0);
+
+    fireEvent.press(queryDiagram());
+
+    expect(listEqualities()).toEqual(["60=6×10"]);
+  });
 });
 
 test("Previous hides the latest line", async () => {

@@ -1,21 +1,35 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { isPrime } from "../../../domain/arithmetic/primes";
 import { colors, getPrimeTone } from "../../../helpers/theme";
 import { useFormat } from "../../../hooks/useFormat";
 import { NumberBubble, measureBubbleWidth } from "../NumberBubble";
-import { layOutFactorTree } from "./layOutFactorTree";
 
-/** Draws the result of `buildFactorTree` within `availableWidth`. */
-export function FactorTree({ tree, availableWidth }) {
+const TreeNode = memo(function TreeNode({ value, x, y, size }) {
   const { formatInteger } = useFormat();
-  const { bubbleSize, width, height, nodes } = layOutFactorTree(
-    tree,
-    availableWidth,
-    formatInteger,
+  const label = formatInteger(value);
+  const position = { left: x - measureBubbleWidth(label, size) / 2, top: y - size / 2 };
+
+  return (
+    <NumberBubble
+      label={label}
+      tone={isPrime(value) ? getPrimeTone(value) : "neutral"}
+      size={size}
+      style={[styles.node, position]}
+    />
   );
-  const branchPath = nodes
-    .slice(1)
+});
+
+/** Draws the result of `layOutFactorTree`: its root and its first `splitCount` splits, depth first. */
+export function FactorTree({
+  layout: { bubbleSize, width, height, nodes },
+  splitCount = Infinity,
+}) {
+  const splitNodes = nodes.filter(({ isLeaf }) => !isLeaf).slice(0, splitCount);
+  const childNodes = nodes.filter(({ parentIndex }) => splitNodes.includes(nodes[parentIndex]));
+  const branchPath = childNodes
     .map(({ x, y, parentIndex }) => `M${nodes[parentIndex].x} ${nodes[parentIndex].y}L${x} ${y}`)
     .join("");
 
@@ -24,19 +38,9 @@ export function FactorTree({ tree, availableWidth }) {
       <Svg width={width} height={height}>
         <Path d={branchPath} stroke={colors.borderStrong} strokeWidth={3} />
       </Svg>
-      {nodes.map(({ value, isLeaf, x, y }, index) => {
-        const label = formatInteger(value);
-        const left = x - measureBubbleWidth(label, bubbleSize) / 2;
-        return (
-          <NumberBubble
-            key={index}
-            label={label}
-            tone={isLeaf ? getPrimeTone(value) : "neutral"}
-            size={bubbleSize}
-            style={[styles.node, { left, top: y - bubbleSize / 2 }]}
-          />
-        );
-      })}
+      {[nodes[0], ...childNodes].map(({ value, x, y }) => (
+        <TreeNode key={`${x},${y}`} value={value} x={x} y={y} size={bubbleSize} />
+      ))}
     </View>
   );
 }

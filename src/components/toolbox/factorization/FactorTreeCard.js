@@ -1,20 +1,28 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { buildFactorTree } from "../../../domain/arithmetic/factorization";
+import { buildFactorTree, hasLongFactorization } from "../../../domain/arithmetic/factorization";
 import { useElementSize } from "../../../hooks/useElementSize";
 import { useStepFormat } from "../../../hooks/useStepFormat";
 import { AppText } from "../../AppText";
 import { RowCard } from "../CardRow";
+import { ExpandButton } from "../ExpandButton";
 import { listTreeLines } from "../steps/factorizationLines";
 import { removeHighlights } from "../steps/lineFormat";
 import { FactorTree } from "./FactorTree";
+import { layOutFactorTree } from "./layOutFactorTree";
+
+const COLLAPSED_DEPTH = 2;
 
 export function FactorTreeCard({ n }) {
   const { t } = useTranslation("toolbox");
   const format = useStepFormat();
   const [{ width }, handleLayout] = useElementSize({ width: 280 });
-  const tree = buildFactorTree(n);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong = hasLongFactorization(n);
+  const isCollapsed = isLong && !isExpanded;
+  const tree = buildFactorTree(n, isCollapsed ? COLLAPSED_DEPTH : Infinity);
   const equalities = listTreeLines(tree, format).map(({ equality }) => removeHighlights(equality));
 
   return (
@@ -26,9 +34,18 @@ export function FactorTreeCard({ n }) {
         onLayout={handleLayout}
         style={styles.frame}
       >
-        <FactorTree tree={tree} availableWidth={width} />
+        <FactorTree layout={layOutFactorTree(tree, width, format.formatInteger)} />
       </View>
-      <AppText variant="secondary">{t("factorization.treeNote")}</AppText>
+      <AppText variant="secondary">
+        {t(isCollapsed ? "factorization.collapsedTreeNote" : "factorization.treeNote")}
+      </AppText>
+      {isLong && (
+        <ExpandButton
+          label={t(isExpanded ? "factorization.collapseTree" : "factorization.expandTree")}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      )}
     </RowCard>
   );
 }

@@ -9,6 +9,7 @@ const MAX_COLUMN_GAP = 1.5;
 const MAX_BUBBLE_SIZE = 54;
 const MIN_DOWNWARD_BUBBLE_SIZE = 34;
 const MAX_SIDEWAYS_BUBBLE_SIZE = 38;
+const MAX_FITTED_BUBBLE_SIZE = 84;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
@@ -63,19 +64,11 @@ function layOutSideways(tree, getWidth, availableWidth) {
   };
 }
 
-/**
- * Positions the nodes of `tree` within `availableWidth`. The tree grows downward, or sideways when
- * its leaves would be too small on one row. Returns `{ bubbleSize, width, height, nodes }` in
- * points; a node has its centre `x` and `y`, and `parentIndex`, which is -1 for the root.
- */
-export function layOutFactorTree(tree, availableWidth, formatInteger) {
-  const getWidth = ({ value }) => measureBubbleWidth(formatInteger(value), 1);
-  const downwardLayout = layOutDownward(tree, getWidth, availableWidth);
-  const { bubbleSize, width, height, nodes } =
-    downwardLayout.bubbleSize >= MIN_DOWNWARD_BUBBLE_SIZE
-      ? downwardLayout
-      : layOutSideways(tree, getWidth, availableWidth);
+function createWidthGetter(formatInteger) {
+  return ({ value }) => measureBubbleWidth(formatInteger(value), 1);
+}
 
+function convertToPoints({ bubbleSize, width, height, nodes }) {
   return {
     bubbleSize,
     width: width * bubbleSize,
@@ -88,4 +81,27 @@ export function layOutFactorTree(tree, availableWidth, formatInteger) {
       parentIndex: nodes.slice(0, index).findLastIndex((node) => node.depth === depth - 1),
     })),
   };
+}
+
+/**
+ * Positions the nodes of `tree` within `availableWidth`. The tree grows downward, or sideways when
+ * its leaves would be too small on one row. Returns `{ bubbleSize, width, height, nodes }` in
+ * points; a node has its centre `x` and `y`, and `parentIndex`, which is -1 for the root.
+ */
+export function layOutFactorTree(tree, availableWidth, formatInteger) {
+  const getWidth = createWidthGetter(formatInteger);
+  const downwardLayout = layOutDownward(tree, getWidth, availableWidth);
+
+  return convertToPoints(
+    downwardLayout.bubbleSize >= MIN_DOWNWARD_BUBBLE_SIZE
+      ? downwardLayout
+      : layOutSideways(tree, getWidth, availableWidth),
+  );
+}
+
+/** Like `layOutFactorTree`, but always downward, and as large as `width` and `height` allow. */
+export function fitFactorTree(tree, { width, height }, formatInteger) {
+  const layout = layOutDownward(tree, createWidthGetter(formatInteger), width);
+  const bubbleSize = Math.min(MAX_FITTED_BUBBLE_SIZE, width / layout.width, height / layout.height);
+  return convertToPoints({ ...layout, bubbleSize });
 }

@@ -7,6 +7,7 @@ import { analyzeIntegerPair } from "../../../domain/arithmetic/integerPair";
 import { isPrime } from "../../../domain/arithmetic/primes";
 import { getPrimeTone, palettes } from "../../../helpers/theme";
 import { FactorTree } from "../factorization/FactorTree";
+import { layOutFactorTree } from "../factorization/layOutFactorTree";
 import { NumberBubble } from "../NumberBubble";
 import { VennDiagram } from "../twoIntegers/VennDiagram";
 
@@ -54,7 +55,7 @@ function PrimesIllustration() {
 }
 
 function FactorizationIllustration() {
-  return <FactorTree tree={buildFactorTree(60)} availableWidth={160} />;
+  return <FactorTree layout={layOutFactorTree(buildFactorTree(60), 160, String)} />;
 }
 
 function TwoIntegersIllustration() {

@@ -15,6 +15,7 @@ import { Icon } from "../../Icon";
 import { fitTextSize } from "../textMetrics";
 import { Equality } from "./Equality";
 import { removeHighlights } from "./lineFormat";
+import { StepDiagram } from "./StepDiagram";
 import { StepLine } from "./StepLine";
 
 // Equalities shrink from `max` to `min` to fit on one row; notes are set at `min`.
@@ -85,54 +86,64 @@ function Conclusion({ expressions, sentence, width, fontSizes }) {
 
 /**
  * Shows the first `revealedCount` of `lines` followed by `conclusion`, and scrolls to the latest.
- * A tap anywhere calls `onPress`; screen readers use the screen's Next button instead.
+ * `diagram` is optional. A tap anywhere calls `onPress`; screen readers use the Next button.
  */
-export function StepBoard({ lines, conclusion, revealedCount, onPress }) {
-  const { isWide, fontScale } = useLayout();
+export function StepBoard({ lines, conclusion, diagram, revealedCount, onPress }) {
+  const { isWide, isLandscape, fontScale } = useLayout();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [{ width }, handleLayout] = useElementSize({ width: 340 });
   const fontSizes = isWide ? WIDE_FONT_SIZES : COMPACT_FONT_SIZES;
   const equalities = lines.flatMap(({ equality }) => equality ?? []);
   const size = fitTextSize(equalities, (width - LINE_INSET) / fontScale, fontSizes);
+  // A phone's board would shrink the Venn diagram's labels below a legible size.
+  const hasDiagram = diagram !== undefined && (isWide || diagram.kind === "tree");
   const scrollToLatest = () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
 
   return (
-    <Card style={styles.board} onLayout={handleLayout}>
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={styles.scrollContent}
-        onContentSizeChange={scrollToLatest}
-        onLayout={scrollToLatest}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          testID="step-board"
-          onPress={onPress}
-          style={styles.lines}
+    <Card style={[styles.board, isLandscape && styles.landscapeBoard]}>
+      {hasDiagram && (
+        <StepDiagram diagram={diagram} revealedCount={revealedCount} onPress={onPress} />
+      )}
+      <View style={styles.linePane} onLayout={handleLayout}>
+        <ScrollView
+          ref={scrollRef}
+          contentContainerStyle={styles.scrollContent}
+          onContentSizeChange={scrollToLatest}
+          onLayout={scrollToLatest}
         >
-          {revealedCount === 0 && <Instruction fontSizes={fontSizes} />}
-          {lines.slice(0, revealedCount).map((line, index) => (
-            <BoardLine
-              key={index}
-              line={line}
-              isLatest={index === revealedCount - 1}
-              size={size}
-              noteSize={fontSizes.min}
-            />
-          ))}
-          {revealedCount > lines.length && (
-            <Conclusion {...conclusion} fontSizes={fontSizes} width={width - CONCLUSION_INSET} />
-          )}
-        </Pressable>
-      </ScrollView>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            testID="step-board"
+            onPress={onPress}
+            style={styles.lines}
+          >
+            {revealedCount === 0 && <Instruction fontSizes={fontSizes} />}
+            {lines.slice(0, revealedCount).map((line, index) => (
+              <BoardLine
+                key={index}
+                line={line}
+                isLatest={index === revealedCount - 1}
+                size={size}
+                noteSize={fontSizes.min}
+              />
+            ))}
+            {revealedCount > lines.length && (
+              <Conclusion {...conclusion} fontSizes={fontSizes} width={width - CONCLUSION_INSET} />
+            )}
+          </Pressable>
+        </ScrollView>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, padding: 0, overflow: "hidden" },
+  // The background shows only in the gap, as a rule between the diagram and the lines.
+  board: { flex: 1, padding: 0, gap: 2, backgroundColor: colors.border, overflow: "hidden" },
+  landscapeBoard: { flexDirection: "row" },
+  linePane: { flex: 4, backgroundColor: colors.surface },
   scrollContent: { flexGrow: 1 },
   lines: { flexGrow: 1, padding: spacing.md },
   line: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.cell },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { summarizeList } from "../../../domain/arithmetic/summarizeList";
 import { colors, spacing } from "../../../helpers/theme";
-import { Button } from "../../Button";
+import { ExpandButton } from "../ExpandButton";
 
 const STEP_LIMITS = { maxCount: 14, headCount: 4, tailCount: 3 };
 
@@ -24,11 +24,10 @@ export function StepList({ steps, renderStep }) {
     <View>
       {head.map(renderRow)}
       {omitted.length > 0 && (
-        <Button
+        <ExpandButton
           label={t(isExpanded ? "hideLines" : "showLines", { lineCount: omitted.length })}
-          icon={isExpanded ? "chevron-up" : "chevron-down"}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
           style={styles.toggle}
         />
       )}

@@ -10,7 +10,7 @@ import { ProgressBar } from "../../ProgressBar";
 import { StepBoard } from "./StepBoard";
 
 /** Reveals `lines` one at a time, then `conclusion`. */
-export function StepPlayer({ lines, conclusion }) {
+export function StepPlayer({ lines, conclusion, diagram }) {
   const { t } = useTranslation("steps");
   const { isWide, isShort } = useLayout();
   const [revealedCount, setRevealedCount] = useState(0);
@@ -26,6 +26,7 @@ export function StepPlayer({ lines, conclusion }) {
       <StepBoard
         lines={lines}
         conclusion={conclusion}
+        diagram={diagram}
         revealedCount={revealedCount}
         onPress={revealNext}
       />

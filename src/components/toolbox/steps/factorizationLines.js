@@ -2,6 +2,7 @@ import {
   buildFactorTree,
   expandFactorization,
   factorizeInteger,
+  hasLongFactorization,
   listDivisionSteps,
   listTreeSplits,
 } from "../../../domain/arithmetic/factorization";
@@ -50,5 +51,9 @@ export function listTreeLines(tree, { formatInteger }) {
 }
 
 export function describeFactorTree(n, format) {
-  return describeFactorization(n, listTreeLines(buildFactorTree(n), format), format);
+  const tree = buildFactorTree(n);
+  const description = describeFactorization(n, listTreeLines(tree, format), format);
+  // The board has no room for a long tree, and a single node would give the result away.
+  const isDrawn = tree.children.length > 0 && !hasLongFactorization(n);
+  return isDrawn ? { ...description, diagram: { kind: "tree", tree } } : description;
 }

@@ -117,5 +117,6 @@ export function describePrimeFactorComparison(analysis, format) {
       ...resultLines.map(({ note }) => ({ note })),
     ],
     conclusion: { expressions: resultLines.map(({ equality }) => equality) },
+    diagram: { kind: "venn", a, b, primeFactors, gcdLineIndex: 2, lcmLineIndex: 3 },
   };
 }

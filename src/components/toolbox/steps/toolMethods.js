@@ -12,8 +12,8 @@ import { describeTrialDivisions } from "./primalityLines";
 
 /**
  * The worked methods, by tool id and method id. Each takes the tool's inputs and the result of
- * `useStepFormat`, and returns `{ question, lines, conclusion }`: `lines` are the props of StepLine,
- * and `conclusion` is `{ expressions, sentence }`.
+ * `useStepFormat`, and returns `{ question, lines, conclusion, diagram }`: `lines` are the props of
+ * StepLine, `conclusion` is `{ expressions, sentence }`, and StepDiagram draws `diagram`, if any.
  */
 export const TOOL_METHODS = {
   divisors: {

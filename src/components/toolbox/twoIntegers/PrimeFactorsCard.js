@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { palettes } from "../../../helpers/theme";
 import { useElementSize } from "../../../hooks/useElementSize";
 import { useStepFormat } from "../../../hooks/useStepFormat";
-import { AppText } from "../../AppText";
 import { RowCard } from "../CardRow";
 import { listPrimeFactorResultLines } from "../steps/integerPairLines";
 import { StepLine } from "../steps/StepLine";
-import { VennDiagram } from "./VennDiagram";
+import { NamedVennDiagram } from "./NamedVennDiagram";
 
 const MAX_DIAGRAM_WIDTH = 400;
 
@@ -41,15 +39,14 @@ export function PrimeFactorsCard({ analysis }) {
         onLayout={handleLayout}
         style={styles.frame}
       >
-        <View style={[styles.names, { width: diagramWidth }]}>
-          <AppText variant="number" size={18} color={palettes.blue.text}>
-            {format.formatInteger(a)}
-          </AppText>
-          <AppText variant="number" size={18} color={palettes.yellow.text}>
-            {format.formatInteger(b)}
-          </AppText>
-        </View>
-        <VennDiagram onlyA={onlyA} common={common} onlyB={onlyB} width={diagramWidth} />
+        <NamedVennDiagram
+          a={a}
+          b={b}
+          onlyA={onlyA}
+          common={common}
+          onlyB={onlyB}
+          width={diagramWidth}
+        />
       </View>
       {listPrimeFactorResultLines(analysis, format).map((line) => (
         <StepLine key={line.equality} {...line} size={17} />
@@ -58,7 +55,4 @@ export function PrimeFactorsCard({ analysis }) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignItems: "center", gap: 2 },
-  names: { flexDirection: "row", justifyContent: "space-around" },
-});
+const styles = StyleSheet.create({ frame: { alignItems: "center" } });
