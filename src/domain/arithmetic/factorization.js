@@ -1,5 +1,5 @@
 import { listDivisorPairs } from "./divisors";
-import { findSmallestPrimeFactor } from "./primes";
+import { findSmallestPrimeFactor, isPrime } from "./primes";
 
 /** The worked steps of an integer with more prime factors than this start collapsed. */
 export const MAX_SHORT_FACTOR_COUNT = 12;
@@ -39,13 +39,12 @@ export function expandFactorization(factorization) {
 }
 
 /**
- * Returns the factor tree `{ value, children }` of `n` ≥ 2. Each composite splits into its two
+ * Returns the factor tree `{ value, children }` of `n`. Each composite splits into its two
  * closest factors, which keeps the tree balanced. A prime has no children, nor has a node at
  * `maxDepth`.
  */
 export function buildFactorTree(n, maxDepth = Infinity) {
-  const closestPair = listDivisorPairs(n).at(-1);
-  const factors = closestPair[0] === 1 || maxDepth === 0 ? [] : closestPair;
+  const factors = maxDepth === 0 || n === 1 || isPrime(n) ? [] : listDivisorPairs(n).at(-1);
   return { value: n, children: factors.map((factor) => buildFactorTree(factor, maxDepth - 1)) };
 }
 

@@ -1,6 +1,9 @@
 import * as fc from "fast-check";
 
-import { layOutFactorTree } from "../../../src/components/toolbox/factorization/layOutFactorTree";
+import {
+  fitFactorTree,
+  layOutFactorTree,
+} from "../../../src/components/toolbox/factorization/layOutFactorTree";
 import { measureBubbleWidth } from "../../../src/components/toolbox/NumberBubble";
 import { buildFactorTree } from "../../../src/domain/arithmetic/factorization";
 import { formatInteger } from "../../../src/helpers/format";
@@ -55,6 +58,18 @@ test("no two bubbles overlap", () => {
 test("bubbles stay at least 26 points high on a phone", () => {
   fc.assert(
     fc.property(anyInput, (n) => layOutOnPhone(n).bubbleSize >= 26),
+    LARGEST_CASES,
+  );
+});
+
+test("a fitted tree stays within its frame", () => {
+  const frame = { width: 450, height: 200 };
+
+  fc.assert(
+    fc.property(anyInput, (n) => {
+      const { width, height } = fitFactorTree(buildFactorTree(n), frame, formatFrench);
+      return width < frame.width + TOLERANCE && height < frame.height + TOLERANCE;
+    }),
     LARGEST_CASES,
   );
 });

@@ -66,6 +66,7 @@ export function CourseSheet({ onClose }) {
           // A mounted sheet keeps a stale position when its container is resized.
           key={[width, height, topInset].join()}
           ref={sheetRef}
+          // Over-dragging would pad the sheet below the window, where a focus can scroll it.
           enableOverDrag={false}
           overDragResistanceFactor={0}
           enablePanDownToClose
