@@ -31,8 +31,11 @@ function joinColumns([dividend, product, remainder]) {
   return `${dividend} = ${product} + ${remainder}`;
 }
 
-/** Euclid's divisions, in aligned columns when they fit. */
-function DivisionTable({ euclidSteps, gcd }) {
+/**
+ * Euclid's divisions, in aligned columns when `hasSmallInputs` and they fit. Columns as wide as a
+ * large input would spread the last equalities apart.
+ */
+function DivisionTable({ euclidSteps, gcd, hasSmallInputs }) {
   const format = useStepFormat();
   const { fontScale } = useLayout();
   const [{ width }, handleLayout] = useElementSize({ width: 320 });
@@ -43,7 +46,7 @@ function DivisionTable({ euclidSteps, gcd }) {
   );
   const widestRow = joinColumns(widestColumns);
   const size = fitTextSize([widestRow], width / scale, FONT_SIZES);
-  const isAligned = measureText(widestRow) * size * scale <= width;
+  const isAligned = hasSmallInputs && measureText(widestRow) * size * scale <= width;
   const [dividendWidth, productWidth, remainderWidth] = widestColumns.map(
     (text) => measureText(text) * size * scale,
   );
@@ -82,11 +85,12 @@ export function EuclidCard({ analysis }) {
   const { t } = useTranslation("toolbox");
   const format = useStepFormat();
   const { a, b, gcd, euclidSteps } = analysis;
-  const preferredWidth = Math.max(a, b) <= MAX_SMALL_INTEGER ? 320 : 520;
+  const hasSmallInputs = Math.max(a, b) <= MAX_SMALL_INTEGER;
+  const preferredWidth = hasSmallInputs ? 320 : 520;
 
   return (
     <RowCard title={t("two-integers.euclid")} preferredWidth={preferredWidth} entryIndex={2}>
-      <DivisionTable euclidSteps={euclidSteps} gcd={gcd} />
+      <DivisionTable euclidSteps={euclidSteps} gcd={gcd} hasSmallInputs={hasSmallInputs} />
       <AppText variant="secondary">
         {a < b && `${t("steps:euclid.swap", { a, b })} `}
         {explainEuclidEnd(analysis, format)}
