@@ -3,6 +3,8 @@ const fs = require("node:fs");
 const path = require("node:path");
 
 const LOCALES_DIRECTORY = path.resolve(__dirname, "../../src/locales");
+// Above the timeout of useDoubleTapGuard.
+const DOUBLE_TAP_DELAY_MS = 350;
 
 function createTranslator(language) {
   const directory = path.join(LOCALES_DIRECTORY, language);
@@ -32,6 +34,7 @@ function createDriver(page, language) {
     page,
     t: createTranslator(language),
     findControl,
+    waitForDoubleTapTimeout: () => page.waitForTimeout(DOUBLE_TAP_DELAY_MS),
     press: (label) => findControl(label).click(),
     fill: (label, text) => page.getByRole("textbox", { name: label, exact: true }).fill(text),
   };

@@ -1,4 +1,4 @@
-export const SEED_DIGIT_COUNT = 4;
+const SEED_DIGIT_COUNT = 4;
 
 const SEED_PATTERN = new RegExp(`^\\d{${SEED_DIGIT_COUNT}}$`);
 

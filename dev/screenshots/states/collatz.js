@@ -1,6 +1,5 @@
 const PATH = "/syracuse";
 const QUESTIONS_PATH = "/syracuse/questions";
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 async function calculateSequence({ fill, press, t }, startValue) {
   await fill(t("collatz:startValue"), String(startValue));
@@ -14,8 +13,8 @@ async function submitNumbers({ page, press, t }, answers) {
   }
 }
 
-async function selectChoice({ page, press, t }, questionId, choice) {
-  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+async function selectChoice({ waitForDoubleTapTimeout, press, t }, questionId, choice) {
+  await waitForDoubleTapTimeout();
   await press(t(`collatz:questions.${questionId}.choices.${choice}`));
 }
 

@@ -1,4 +1,3 @@
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DRILL_LENGTH = 10;
 const DRILL_PATH = "/play/fractions?seed=2027";
 
@@ -43,7 +42,7 @@ async function reachAnswer(driver) {
     [3, 4, 1],
     [23, 5, 4],
   ]);
-  await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  await driver.waitForDoubleTapTimeout();
   await check(driver);
 }
 
@@ -69,7 +68,7 @@ async function playDrill(driver, count, missedIndexes = []) {
     await (missedIndexes.includes(index)
       ? submitAnswer(driver, 1, 2)
       : submitCorrectAnswer(driver));
-    await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    await driver.waitForDoubleTapTimeout();
     await driver.press(driver.t("actions.continue"));
   }
 }

@@ -1,5 +1,4 @@
 const CANDIDATES = { tables: [2, 3, 4, 5, 6, 7, 8, 9, 10], rules: [2, 3, 4, 5, 9, 10] };
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const BLOCK_DURATION_MS = 1500;
 
 async function readNumber({ page }) {
@@ -32,7 +31,7 @@ async function answerDivisors(driver, mode, invertedCandidates) {
 async function playDivisorRound(driver, mode, mistakesByIndex) {
   for (let index = 0; index < 10; index += 1) {
     await answerDivisors(driver, mode, mistakesByIndex[index]);
-    await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    await driver.waitForDoubleTapTimeout();
     await driver.press(driver.t(index === 9 ? "divisorGame:showScore" : "divisorGame:next"));
   }
 }

@@ -1,5 +1,4 @@
 const GEAR_NAMES = ["A", "B", "C"];
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const LOTTIE_DURATION_MS = 1200;
 // These class codes draw the challenges with the most multiples, and with the most unequal gears.
 const LARGEST_CHALLENGE = { seed: "0205", solution: [27, 30, 25] };
@@ -13,15 +12,15 @@ async function fillAnswer({ fill, t }, rotationCounts) {
 
 async function submitAnswer(driver, rotationCounts) {
   await fillAnswer(driver, rotationCounts);
-  await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  await driver.waitForDoubleTapTimeout();
   await driver.press(driver.t("gears:actions.rotate"));
 }
 
-async function startChallenge({ page, press, fill, t }, seed) {
+async function startChallenge({ waitForDoubleTapTimeout, press, fill, t }, seed) {
   await press(t("seed.add"));
   await fill(t("seed.label"), seed);
   await press(t("seed.apply"));
-  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  await waitForDoubleTapTimeout();
   await press(t("actions.start"));
 }
 
@@ -87,7 +86,7 @@ module.exports = [
     ...atStep3,
     run: async (driver) => {
       await solveChallenge(driver, LARGEST_CHALLENGE);
-      await driver.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+      await driver.waitForDoubleTapTimeout();
       await driver.press(driver.t("actions.continue"));
     },
   },

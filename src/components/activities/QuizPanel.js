@@ -6,6 +6,7 @@ import { colors, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
+import { HeroHeading } from "../HeroHeading";
 import { HeroPanel } from "../HeroPanel";
 import { ChoicesIllustration } from "./ChoicesIllustration";
 
@@ -25,12 +26,7 @@ export function QuizPanel() {
       <View style={[styles.content, isWide && styles.wideContent]}>
         <View style={styles.titleRow}>
           <View style={styles.titles}>
-            <AppText variant="label" color={colors.heroTextSecondary}>
-              {t("quiz.label")}
-            </AppText>
-            <AppText variant="title" role="heading" size={isWide ? 38 : 25} color={colors.heroText}>
-              {t("quiz.title")}
-            </AppText>
+            <HeroHeading label={t("quiz.label")} title={t("quiz.title")} size={isWide ? 38 : 25} />
           </View>
           {!isRow && illustration}
         </View>

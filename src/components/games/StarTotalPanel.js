@@ -6,6 +6,7 @@ import { colors, spacing } from "../../helpers/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
+import { HeroHeading } from "../HeroHeading";
 import { HeroPanel } from "../HeroPanel";
 import { PodiumIllustration } from "./PodiumIllustration";
 
@@ -26,12 +27,13 @@ export function StarTotalPanel({ starCount, maxStarCount, isBanner }) {
         </View>
       )}
       <View style={[styles.texts, isBanner && styles.bannerTexts]}>
-        <AppText variant="label" color={colors.heroTextSecondary}>
-          {t("stars.label")}
-        </AppText>
-        <AppText variant="title" role="heading" size={isBanner ? 38 : 26} color={colors.heroText}>
-          {starCount === 0 ? t("stars.none") : t("stars.total", { count: starCount, maxStarCount })}
-        </AppText>
+        <HeroHeading
+          label={t("stars.label")}
+          title={
+            starCount === 0 ? t("stars.none") : t("stars.total", { count: starCount, maxStarCount })
+          }
+          size={isBanner ? 38 : 26}
+        />
         <AppText size={isBanner ? 17 : 15} color={colors.heroTextSecondary}>
           {t("stars.description")}
         </AppText>

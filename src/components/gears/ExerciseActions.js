@@ -3,14 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { spacing } from "../../helpers/theme";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { Button } from "../Button";
-
-/** Replaces the previous phase's button; a double tap on that must not skip this phase. */
-function PhaseButton({ onPress, ...buttonProps }) {
-  const handlePress = useDoubleTapGuard(onPress);
-  return <Button {...buttonProps} style={styles.mainButton} onPress={handlePress} />;
-}
+import { GuardedButton } from "../GuardedButton";
 
 /** The buttons for the current phase of `exercise`, the result of `useGearExercise`. */
 export function ExerciseActions({ exercise, isStacked, onContinue }) {
@@ -52,7 +46,7 @@ export function ExerciseActions({ exercise, isStacked, onContinue }) {
       {phase === "reviewing" && !isMotionReduced && (
         <Button label={t("actions.replay")} onPress={exercise.replayRotation} />
       )}
-      <PhaseButton key={phase} {...buttonPropsByPhase[phase]} />
+      <GuardedButton key={phase} style={styles.mainButton} {...buttonPropsByPhase[phase]} />
     </View>
   );
 }

@@ -4,8 +4,6 @@ import { StyleSheet } from "react-native";
 import { GUIDED_EXERCISES } from "../../domain/gears/exercises";
 import { formatSeed } from "../../domain/seed";
 import { colors } from "../../helpers/theme";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
-import { useGoBack } from "../../hooks/useGoBack";
 import { useLayout } from "../../hooks/useLayout";
 import { ActivitySummary } from "../ActivitySummary";
 import { Chip } from "../Chip";
@@ -20,8 +18,6 @@ const POINT_KEYS = ["sameTeeth", "lcm", "rotations"];
 export function GearsSummary({ challenge, seed, onPlayAgain }) {
   const { t } = useTranslation("gears");
   const { isWide } = useLayout();
-  const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
-  const handleExit = useDoubleTapGuard(useGoBack());
   const toothCounts = challenge ?? GUIDED_EXERCISES[2][0];
 
   const summary = (
@@ -57,8 +53,7 @@ export function GearsSummary({ challenge, seed, onPlayAgain }) {
       details={details}
       tone="green"
       exitLabel={t("summary.exit")}
-      onExit={handleExit}
-      onPlayAgain={handlePlayAgain}
+      onPlayAgain={onPlayAgain}
     />
   );
 }

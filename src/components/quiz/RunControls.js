@@ -3,26 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../helpers/theme";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useLayout } from "../../hooks/useLayout";
 import { Button } from "../Button";
 import { ConfirmDialog } from "../ConfirmDialog";
-
-/** Replaces Next, whose double tap must not project the key before the last question is answered. */
-function ShowAnswerKeyButton({ onPress, style }) {
-  const { t } = useTranslation("quiz");
-  const handlePress = useDoubleTapGuard(onPress);
-
-  return (
-    <Button
-      label={t("run.showAnswerKey")}
-      icon="key"
-      tone="yellow"
-      style={style}
-      onPress={handlePress}
-    />
-  );
-}
+import { GuardedButton } from "../GuardedButton";
 
 /** Previous, Finish now and Next. On the last question, Next becomes the way to the answer key. */
 export function RunControls({ session, onShowQuestion, onFinish }) {
@@ -56,7 +40,13 @@ export function RunControls({ session, onShowQuestion, onFinish }) {
         />
         {isSingleRow && finishButton}
         {isLastQuestion ? (
-          <ShowAnswerKeyButton style={forwardStyle} onPress={onFinish} />
+          <GuardedButton
+            label={t("run.showAnswerKey")}
+            icon="key"
+            tone="yellow"
+            style={forwardStyle}
+            onPress={onFinish}
+          />
         ) : (
           <Button
             label={t("run.next")}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../helpers/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLayout } from "../../hooks/useLayout";
-import { Button } from "../Button";
+import { GuardedButton } from "../GuardedButton";
 import { SplitLayout } from "../SplitLayout";
 
 /**
@@ -22,14 +22,14 @@ export function EndLayout({ summary, details, tone, exitLabel, onExit, onPlayAga
     <>
       <SplitLayout isSplit={isLandscape} start={summary} end={details} />
       <View style={isRow ? styles.footerRow : styles.footerColumn}>
-        <Button
+        <GuardedButton
           label={t("actions.playAgain")}
           icon="refresh"
           tone={tone}
           style={buttonStyle}
           onPress={onPlayAgain}
         />
-        <Button label={exitLabel} style={buttonStyle} onPress={onExit ?? goBack} />
+        <GuardedButton label={exitLabel} style={buttonStyle} onPress={onExit ?? goBack} />
       </View>
     </>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useExitToTab } from "../../hooks/useExitToTab";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
@@ -15,8 +14,7 @@ const TABS = {
 export function RoundEnd({ tab, title, subtitle, summary, onPlayAgain, children }) {
   const { t } = useTranslation();
   const { routeName, tone, exitKey } = TABS[tab];
-  const handlePlayAgain = useDoubleTapGuard(onPlayAgain);
-  const handleExit = useDoubleTapGuard(useExitToTab(routeName));
+  const exitToTab = useExitToTab(routeName);
 
   return (
     <Screen isFullScreen>
@@ -26,8 +24,8 @@ export function RoundEnd({ tab, title, subtitle, summary, onPlayAgain, children 
         details={children}
         tone={tone}
         exitLabel={t(exitKey)}
-        onExit={handleExit}
-        onPlayAgain={handlePlayAgain}
+        onExit={exitToTab}
+        onPlayAgain={onPlayAgain}
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -61,7 +60,7 @@ export function AppProviders({ children }) {
           >
             <StatusBar style="dark" />
             <StorageMonitor />
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            {children}
           </ToastProvider>
         </LanguageProvider>
       </Provider>

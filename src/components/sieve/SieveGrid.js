@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -21,7 +21,7 @@ export function SieveGrid({ sieve, layout, onTap, onDrag }) {
   const { geometry, viewportHeight, fontSize, isCompact, isScrollable, onLayout } = layout;
   const isEnabled = sieve.activePrime !== null;
   const gesture = useSieveDragGesture({ geometry, isEnabled, isScrollable, onDrag });
-  const statusLabels = useMemo(() => t("cellStatus", { returnObjects: true }), [t]);
+  const statusLabels = t("cellStatus", { returnObjects: true });
   const { startIndex, endIndex } = getRenderedRowRange(scrollOffset, viewportHeight, geometry);
   const gridStyle = {
     height: geometry.rowCount * geometry.cellHeight,
@@ -30,10 +30,8 @@ export function SieveGrid({ sieve, layout, onTap, onDrag }) {
 
   // The first multiple of a new prime, then the next prime, can be outside the viewport.
   const targetNumber = listActiveMultiples(sieve)[0]?.number ?? findSuggestedPrime(sieve) ?? 1;
-  const targetOffset = Math.max(
-    0,
-    getRowIndex(targetNumber) * geometry.cellHeight - viewportHeight / 3,
-  );
+  const targetTop = getRowIndex(targetNumber) * geometry.cellHeight;
+  const targetOffset = Math.max(0, targetTop - viewportHeight / 3);
   useEffect(() => {
     scrollViewRef.current.scrollTo({ y: targetOffset, animated: !isMotionReduced });
   }, [targetNumber, targetOffset, isMotionReduced]);

@@ -16,7 +16,7 @@ export function listGridNumbers(gridSize) {
   return Array.from({ length: gridSize }, (_, index) => index + 1);
 }
 
-export function isDivisorOrMultiple(a, b) {
+function isDivisorOrMultiple(a, b) {
   return a % b === 0 || b % a === 0;
 }
 

@@ -9,6 +9,7 @@ import { useLayout } from "../../../hooks/useLayout";
 import { AppText } from "../../AppText";
 import { Button } from "../../Button";
 import { Card } from "../../Card";
+import { HeroHeading } from "../../HeroHeading";
 import { HeroPanel } from "../../HeroPanel";
 import { Equality } from "../steps/Equality";
 import { formatDivisionStep } from "../steps/lineFormat";
@@ -42,12 +43,11 @@ export function StepByStepPanel() {
   return (
     <HeroPanel style={styles.panel}>
       <View style={styles.texts}>
-        <AppText variant="label" color={colors.heroTextSecondary}>
-          {t("root.projectorLabel")}
-        </AppText>
-        <AppText variant="title" role="heading" size={isWide ? 34 : 24} color={colors.heroText}>
-          {t("root.projectorTitle")}
-        </AppText>
+        <HeroHeading
+          label={t("root.projectorLabel")}
+          title={t("root.projectorTitle")}
+          size={isWide ? 34 : 24}
+        />
         <AppText color={colors.heroTextSecondary}>{t("root.projectorDescription")}</AppText>
         <Button
           label={t("root.projectorAction")}
